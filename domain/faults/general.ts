@@ -1,0 +1,18 @@
+export const generalFaults = {
+  malformed: [400, '{{reason}}'],
+  too_long: [400, 'This can hold at most {{max}} characters.'],
+  wrong_credentials: [401, 'The workspace, e-mail or password is wrong.'],
+  unauthorized: [401, 'Your session has ended. Sign in again.'],
+  forbidden: [403, 'Only the office can do this.'],
+  not_found: [404, 'This record does not exist.'],
+  already_exists: [409, 'This exists already.'],
+  body_too_large: [413, 'The request is too large.'],
+  unsupported_type: [415, 'The server does not accept this kind of content.'],
+  wrong_password: [422, 'The current password is wrong.'],
+  password_too_short: [422, 'A password needs at least {{min}} characters.'],
+  password_too_long: [422, 'A password can be at most {{max}} bytes long.'],
+  unknown_recipient: [422, 'This colleague is not in your workspace.'],
+  message_locked: [409, 'A message cannot be changed once it is sent.'],
+  too_many_attempts: [429, 'Too many failed attempts. Try again in {{minutes}} min.'],
+  server_error: [500, 'The server could not do this. Try again later.'],
+} as const;

@@ -1,0 +1,5 @@
+export * from './admitEntry';
+export * from './admitPresence';
+export * from './protocol';
+export * from './resources';
+export * from './versions';
