@@ -2,6 +2,7 @@ export * from './dates';
 export * from './faults';
 export * from './faults/parse';
 export * from './limits';
+export * from './receipts';
 export * from './records';
 export * from './sync';
 export * from './time';

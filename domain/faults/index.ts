@@ -1,10 +1,11 @@
 import { absenceFaults } from './absences';
 import { generalFaults } from './general';
+import { moneyFaults } from './money';
 import { receiptFaults } from './receipts';
 import { timeFaults } from './time';
 
 /** Each refusal's HTTP status and English text. The app translates by code. */
-export const FAULTS = { ...generalFaults, ...timeFaults, ...absenceFaults, ...receiptFaults };
+export const FAULTS = { ...generalFaults, ...timeFaults, ...absenceFaults, ...receiptFaults, ...moneyFaults };
 export type FaultCode = keyof typeof FAULTS;
 export type FaultParams = Record<string, string | number>;
 

@@ -1,0 +1,5 @@
+export { defaultCurrency, parseCurrency } from './currencies';
+export { isLikelyDuplicate } from './duplicates';
+export { parseAmount, sumAmounts } from './money';
+export type { RecognizedLine } from './reader/rows';
+export { suggestReceiptFields, type ReceiptSuggestion } from './reader/suggest';
