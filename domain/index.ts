@@ -1,3 +1,5 @@
+export * from './absences';
+export * from './csv';
 export * from './dates';
 export * from './faults';
 export * from './faults/parse';

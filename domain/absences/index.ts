@@ -1,0 +1,3 @@
+export * from './admitAbsence';
+export * from './calendar';
+export * from './requests';
