@@ -39,3 +39,30 @@ export const weekNumberOf = (date: IsoDate): number => getISOWeek(toNoon(date));
 /** Every day from `first` through `last`. */
 export const eachDay = (first: IsoDate, last: IsoDate): IsoDate[] =>
   Array.from({ length: Math.max(0, daysBetween(first, last) + 1) }, (_, index) => addDays(first, index));
+
+/** The days from `first` through `last`. */
+export interface Period {
+  first: IsoDate;
+  last: IsoDate;
+}
+
+export const yearPeriod = (year: number): Period => ({ first: `${year}-01-01`, last: `${year}-12-31` });
+
+export const monthPeriod = (month: IsoMonth): Period => ({
+  first: `${month}-01`,
+  last: toInstant(Date.UTC(yearOf(month), Number(month.slice(5, 7)), 0)).slice(0, 10),
+});
+
+export const monthsOfYear = (year: number): IsoMonth[] =>
+  Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`);
+
+/** The days that both periods hold, or null where there are none. */
+export function overlapOf(a: Period, b: Period): Period | null {
+  const first = a.first > b.first ? a.first : b.first;
+  const last = a.last < b.last ? a.last : b.last;
+  return first <= last ? { first, last } : null;
+}
+
+/** The part of a period up to and including `today`, or null where all of it is still to come. */
+export const periodToDate = (period: Period, today: IsoDate): Period | null =>
+  overlapOf(period, { first: period.first, last: today });

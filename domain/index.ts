@@ -1,4 +1,5 @@
 export * from './absences';
+export * from './balance';
 export * from './csv';
 export * from './dates';
 export * from './faults';

@@ -1,3 +1,4 @@
+export * from './account';
 export * from './admitAbsence';
 export * from './calendar';
 export * from './requests';

@@ -1,4 +1,4 @@
-import { eachDay, yearsAfter, type IsoDate } from '../dates';
+import { eachDay, yearsAfter, type IsoDate, type Period } from '../dates';
 import { RuleError } from '../faults';
 import { LIMITS } from '../limits';
 import type { AbsenceRequest, Draft } from '../records';
@@ -19,8 +19,12 @@ export function absenceShare(request: AbsenceSpan, date: IsoDate, calendar: Work
   return Math.min(workingShare(date, calendar), isHalf ? 0.5 : 1);
 }
 
-export const absenceDays = (request: AbsenceSpan, calendar: WorkCalendar): number =>
-  eachDay(request.startDate, request.endDate).reduce((days, date) => days + absenceShare(request, date, calendar), 0);
+/** The days that a request takes off, or those within `part` of it. */
+export const absenceDays = (
+  request: AbsenceSpan,
+  calendar: WorkCalendar,
+  part: Period = { first: request.startDate, last: request.endDate },
+): number => eachDay(part.first, part.last).reduce((days, date) => days + absenceShare(request, date, calendar), 0);
 
 export function checkAbsenceDates({ startDate, endDate }: AbsenceSpan): void {
   if (endDate < startDate) throw new RuleError('absence_ends_early', 'endDate');

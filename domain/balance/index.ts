@@ -1,0 +1,6 @@
+export * from './days';
+export * from './figures';
+export * from './target';
+export * from './timesheet';
+export * from './today';
+export * from './year';

@@ -1,0 +1,41 @@
+import { yearOf } from '../dates';
+import type { EntryDraft } from '../records';
+import { sumSeconds } from '../time/entries';
+import { isRunning, runSeconds } from '../time/timer';
+import { wallClockAt, type ClockTime, type Moment } from '../zone';
+import { figuresOf, type Figures } from './figures';
+import { dayTarget } from './target';
+import { yearFigures, type Ledger } from './year';
+
+export interface TodayOutlook {
+  /** The year's difference before today's target and entries. */
+  throughYesterday: number;
+  today: Figures;
+  /** The running timer's current run, which is not yet in the actual. */
+  running: number | null;
+  /** What remains of today's target, in whole minutes. A timer that counts to today is taken off. */
+  left: number;
+  /** When that is done by working on without a break, or null where nothing is left or the day ends first. */
+  doneAt: ClockTime | null;
+}
+
+/** `timers` must include the running entry, if there is one. */
+export function todayOutlook(ledger: Ledger, timers: readonly EntryDraft[], moment: Moment): TodayOutlook {
+  const year = yearFigures(yearOf(ledger.today), ledger);
+  const today = figuresOf(
+    dayTarget(ledger.today, ledger.plan).seconds,
+    sumSeconds(ledger.currentEntries.filter(({ date }) => date === ledger.today)),
+  );
+  const timer = timers.find(isRunning);
+  const running = timer ? runSeconds(timer, moment.now) : null;
+  const worked = today.actual + (timer?.date === ledger.today ? (running ?? 0) : 0);
+  const left = Math.max(0, -figuresOf(today.target, worked).difference);
+  const end = wallClockAt({ ...moment, now: moment.now + (today.target - worked) * 1000 });
+  return {
+    throughYesterday: figuresOf(year.target - today.target, year.actual - today.actual).difference,
+    today,
+    running,
+    left,
+    doneAt: left > 0 && end.date === ledger.today ? end.time : null,
+  };
+}
