@@ -1,11 +1,19 @@
 import { absenceFaults } from './absences';
+import { deviceFaults } from './device';
 import { generalFaults } from './general';
 import { moneyFaults } from './money';
 import { receiptFaults } from './receipts';
 import { timeFaults } from './time';
 
 /** Each refusal's HTTP status and English text. The app translates by code. */
-export const FAULTS = { ...generalFaults, ...timeFaults, ...absenceFaults, ...receiptFaults, ...moneyFaults };
+export const FAULTS = {
+  ...generalFaults,
+  ...deviceFaults,
+  ...timeFaults,
+  ...absenceFaults,
+  ...receiptFaults,
+  ...moneyFaults,
+};
 export type FaultCode = keyof typeof FAULTS;
 export type FaultParams = Record<string, string | number>;
 

@@ -15,7 +15,7 @@ export interface EntryWrite {
   today: IsoDate;
 }
 
-function withTimingOf(entry: EntryDraft, source: EntryDraft): EntryDraft {
+export function withTimingOf(entry: EntryDraft, source: EntryDraft): EntryDraft {
   const { seconds, startedAt, startTime, endTime, lastRun, needsReview, reviewReason, deleted } = source;
   return { ...entry, seconds, startedAt, startTime, endTime, lastRun, needsReview, reviewReason, deleted };
 }

@@ -21,7 +21,7 @@ function asParts(parts: PresenceDraft[], whole: PresenceDraft): Admission<Presen
   return { record, adjusted: true, alsoChanged };
 }
 
-function withEndOf(presence: PresenceDraft, source: PresenceDraft): PresenceDraft {
+export function withEndOf(presence: PresenceDraft, source: PresenceDraft): PresenceDraft {
   const { to, toFold, deleted, needsReview, reviewReason } = source;
   return { ...presence, to, toFold, deleted, needsReview, reviewReason };
 }

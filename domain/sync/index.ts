@@ -1,5 +1,6 @@
 export * from './admitEntry';
 export * from './admitPresence';
+export * from './otherVersion';
 export * from './protocol';
 export * from './resources';
 export * from './versions';
