@@ -1,0 +1,2 @@
+export const defaultServerAddress: string = window.location.origin;
+export const canChooseServer: boolean = false;
