@@ -71,3 +71,18 @@ export const PALETTES: Record<Scheme, Palette> = {
     },
   },
 };
+
+export const SHADOWS = {
+  card: '0px 1px 2px rgba(0, 0, 0, 0.1)',
+  header: '0px 2px 3px rgba(0, 0, 0, 0.08)',
+  raised: '0px 4px 8px rgba(0, 0, 0, 0.25)',
+} as const;
+
+/** A bundled font has one family for each weight; `fontWeight` would fall back to the system's on Android. */
+export const FONTS = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+} as const;
+export type Weight = keyof typeof FONTS;

@@ -1,0 +1,13 @@
+import './theme/global.css';
+import '@react-navigation/stack';
+import '@react-navigation/bottom-tabs';
+import 'react-native-paper';
+import 'react-native-gesture-handler';
+import 'react-native-reanimated';
+import 'react-native-svg';
+import 'react-i18next';
+import 'react-hook-form';
+import 'axios';
+import '@tanstack/react-query';
+import '../domain';
+export const App = () => null;

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import type { IconName } from '../theme/icons';
+import type { Tone } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+import { IconCircle } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  tone?: Tone;
+  /** A button for what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, hint, tone = 'grey', children }: EmptyStateProps): ReactElement {
+  return (
+    <View className="items-center gap-2 px-4 py-8">
+      <IconCircle icon={icon} tone={tone} size={64} />
+      <Text variant="heading" weight="medium" color="body" className="mt-2 text-center">
+        {title}
+      </Text>
+      {hint ? (
+        <Text variant="secondary" className="text-center">
+          {hint}
+        </Text>
+      ) : null}
+      {children ? <View className="mt-3 gap-2">{children}</View> : null}
+    </View>
+  );
+}
+
+export function Loading({ message }: { message?: string }): ReactElement {
+  const { t } = useTranslation();
+  const { accent } = usePalette().tones.blue;
+  return (
+    <View className="items-center gap-4 px-4 py-12">
+      <ActivityIndicator size={32} color={accent} aria-label={message ?? t('common.loading')} />
+      {message ? (
+        <Text color="muted" className="text-center">
+          {message}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export const sync = { pending: 'pending sync' } as const;
