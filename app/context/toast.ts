@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { errorText } from '../locales';
 import type { Tone } from '../theme/tokens';
 
 export interface Toast {
@@ -14,3 +15,6 @@ export const useShownToast = create<{ shown: Toast | null }>(() => ({ shown: nul
 export const toast = (shown: Toast): void => useShownToast.setState({ shown });
 
 export const hideToast = (): void => useShownToast.setState({ shown: null });
+
+/** For a `catch`: shows why something was refused or not saved. */
+export const toastError = (error: unknown): void => toast({ message: errorText(error), tone: 'red' });

@@ -34,3 +34,9 @@ void i18n.use(initReactI18next).init({
 /** A refusal in the user's language. A code from a newer server shows that server's message. */
 export const faultText = ({ code, message, params }: Fault): string =>
   Object.hasOwn(en.faults, code) ? i18n.t(`faults.${code}`, { replace: params, defaultValue: message }) : message;
+
+const isFault = (error: unknown): error is Fault =>
+  error instanceof Error && typeof Reflect.get(error, 'code') === 'string';
+
+/** For whatever a `catch` receives. */
+export const errorText = (error: unknown): string => (isFault(error) ? faultText(error) : i18n.t('common.unexpected'));

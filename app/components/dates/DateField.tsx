@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { pickDate } from '../../context/pickDate';
-import { useToday } from '../../hooks/useClock';
+import { useDay } from '../../hooks/useClock';
 import { useFormat } from '../../hooks/useFormat';
 import { IconButton } from '../Button';
 import { Field } from '../Field';
@@ -14,7 +14,7 @@ import type { DateFieldProps } from './types';
 export function DateField({ value, onChange, onClear, min, max, disabled, testID, ...field }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
+  const { today } = useDay();
   const shown = value ? format.date(value) : t('common.chooseDate');
 
   async function open(): Promise<void> {

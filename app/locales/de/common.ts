@@ -20,7 +20,7 @@ export const common: Translation<typeof english> = {
   undo: 'Rückgängig',
   chooseDate: 'Datum wählen',
   shareFailed: 'Das Teilen hat nicht geklappt.',
-  unexpected: 'Das hat nicht geklappt, und nichts wurde geändert. Versuchen Sie es erneut.',
+  unexpected: 'Das hat nicht geklappt. Versuchen Sie es erneut.',
   leave: {
     title: 'Änderungen verwerfen?',
     message: 'Ihre Eingaben sind noch nicht gespeichert.',

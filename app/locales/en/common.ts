@@ -17,7 +17,7 @@ export const common = {
   undo: 'Undo',
   chooseDate: 'Choose a date',
   shareFailed: 'This could not be shared.',
-  unexpected: 'That did not work, and nothing was changed. Try again.',
+  unexpected: 'That did not work. Try again.',
   leave: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

@@ -1,1 +1,1 @@
-export const more = { title: 'More', version: 'Version {{version}}' } as const;
+export const more = { title: 'More', work: 'Your work', app: 'This app', version: 'Version {{version}}' } as const;

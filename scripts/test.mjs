@@ -1,0 +1,5 @@
+import { installIfMissing, runTool } from './shell.mjs';
+
+installIfMissing();
+runTool('vitest/vitest.mjs', ['run']);
+runTool('jest/bin/jest.js', []);
