@@ -17,7 +17,9 @@ void preventAutoHideAsync();
 keepAppFilesOffline();
 
 // Every query reads the device's own storage, so none waits for a network.
-const queries = new QueryClient({ defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always' } } });
+const queries = new QueryClient({
+  defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always' } },
+});
 
 export function App(): ReactElement | null {
   const state = useSessionState();

@@ -1,6 +1,16 @@
 // Builds dist/tth.mjs and dist/app. Progress goes to stderr, since `npm pack` prints its result on stdout.
 import { createHash } from 'node:crypto';
-import { chmodSync, existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import {
+  chmodSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { build } from 'esbuild';
 import { runTool } from './shell.mjs';
 
@@ -32,7 +42,14 @@ async function buildIfChanged({ name, output, inputs, make }) {
 }
 
 async function makeServer(outfile) {
-  await build({ entryPoints: ['backend/server.ts'], outfile, bundle: true, platform: 'node', format: 'esm', packages: 'external' });
+  await build({
+    entryPoints: ['backend/server.ts'],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    packages: 'external',
+  });
   chmodSync(outfile, 0o755);
 }
 
@@ -41,7 +58,9 @@ async function makeApp(output, hash) {
   const next = `${output}-next`;
   const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', NODE_ENV: 'production' };
   runTool('expo/bin/cli', ['export', '--platform', 'web', '--output-dir', next], { quiet: true, env });
-  const files = ['index.html', '_expo', 'assets'].flatMap((part) => filesIn(`${next}/${part}`)).map((path) => path.slice(next.length + 1));
+  const files = ['index.html', '_expo', 'assets']
+    .flatMap((part) => filesIn(`${next}/${part}`))
+    .map((path) => path.slice(next.length + 1));
   const define = { BUILD: JSON.stringify({ hash, files }) };
   await build({ entryPoints: ['scripts/serviceWorker.js'], outfile: `${next}/service-worker.js`, define });
   rmSync(output, { recursive: true, force: true });
@@ -52,6 +71,15 @@ await buildIfChanged({ name: 'server', output: 'dist/tth.mjs', inputs: ['backend
 await buildIfChanged({
   name: 'app',
   output: 'dist/app',
-  inputs: ['app', 'assets', 'public', 'index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js', 'tailwind.config.js'],
+  inputs: [
+    'app',
+    'assets',
+    'public',
+    'index.ts',
+    'app.config.ts',
+    'babel.config.js',
+    'metro.config.js',
+    'tailwind.config.js',
+  ],
   make: makeApp,
 });

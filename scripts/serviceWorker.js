@@ -1,4 +1,4 @@
-/* global BUILD, caches, self -- the build defines BUILD: its hash and the files that the app needs to open */
+/* global BUILD -- the build defines BUILD: its hash and the files that the app needs to open */
 const CACHE = `tth-app-${BUILD.hash}`;
 const PAGE = 'index.html';
 const PAGE_WAIT_MS = 3_000;

@@ -4,4 +4,4 @@ installIfMissing();
 await import('./build.mjs');
 // The server runs in this process, so that stopping `npm start` stops it.
 process.argv.splice(2, 0, 'serve', '--demo');
-await import('../dist/tth.mjs');
+await import(new URL('../dist/tth.mjs', import.meta.url));

@@ -18,7 +18,10 @@ export function ConfirmDialog(): ReactElement | null {
   const { title, message, confirmLabel, cancelLabel = t('common.cancel'), tone = 'blue', icon } = open.request;
   return (
     <Overlay label={title} place="centre" onClose={confirmations.dismiss}>
-      <View className="mb-8 w-[88%] max-w-sm shrink self-center rounded-[20px] bg-card" style={{ boxShadow: SHADOWS.raised }}>
+      <View
+        className="mb-8 w-[88%] max-w-sm shrink self-center rounded-[20px] bg-card"
+        style={{ boxShadow: SHADOWS.raised }}
+      >
         <ScrollView contentContainerClassName="items-center gap-2 px-5 pt-6">
           <IconCircle icon={icon ?? (tone === 'red' ? 'warning-outline' : 'help')} tone={tone} size={64} />
           <Text variant="title" role="heading" aria-level={2} className="mt-2 text-center">
@@ -31,8 +34,21 @@ export function ConfirmDialog(): ReactElement | null {
           ) : null}
         </ScrollView>
         <View className="flex-row flex-wrap-reverse gap-3 p-5">
-          <Button label={cancelLabel} tone="grey" variant="tinted" testID="confirm-no" className="max-w-full grow" onPress={confirmations.dismiss} />
-          <Button label={confirmLabel} tone={tone} testID="confirm-yes" className="max-w-full grow" onPress={() => open.answer(true)} />
+          <Button
+            label={cancelLabel}
+            tone="grey"
+            variant="tinted"
+            testID="confirm-no"
+            className="max-w-full grow"
+            onPress={confirmations.dismiss}
+          />
+          <Button
+            label={confirmLabel}
+            tone={tone}
+            testID="confirm-yes"
+            className="max-w-full grow"
+            onPress={() => open.answer(true)}
+          />
         </View>
       </View>
     </Overlay>

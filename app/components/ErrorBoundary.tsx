@@ -26,7 +26,12 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { crashed: bool
     if (!this.state.crashed) return this.props.children;
     return (
       <View className="flex-1 justify-center bg-page p-4">
-        <EmptyState icon="alert-circle-outline" tone="red" title={i18n.t('common.crash.title')} hint={i18n.t('common.crash.message')}>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="red"
+          title={i18n.t('common.crash.title')}
+          hint={i18n.t('common.crash.message')}
+        >
           <Button label={i18n.t('common.crash.action')} onPress={this.recover} />
         </EmptyState>
       </View>

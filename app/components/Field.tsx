@@ -19,7 +19,9 @@ export function Field(props: FieldProps & { focused?: boolean; children: ReactNo
   return (
     <View className={`gap-1.5 ${className}`}>
       <Text variant="label">{label}</Text>
-      <View className={`min-h-12 flex-row items-center rounded-lg border bg-inset ${error ? 'border-red-accent' : restingBorder}`}>
+      <View
+        className={`min-h-12 flex-row items-center rounded-lg border bg-inset ${error ? 'border-red-accent' : restingBorder}`}
+      >
         {children}
       </View>
       {error ? (

@@ -20,18 +20,38 @@ export interface HeaderProps {
   tabs?: ReactNode;
 }
 
-export function Header({ title, subtitle, leading, action, tabs, isTab }: HeaderProps & { isTab: boolean }): ReactElement {
+export function Header({
+  title,
+  subtitle,
+  leading,
+  action,
+  tabs,
+  isTab,
+}: HeaderProps & { isTab: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const align = isTab ? 'text-left' : 'text-center';
   return (
-    <LinearGradient colors={usePalette().headerGradient} style={{ paddingTop: insets.top, boxShadow: SHADOWS.header, zIndex: 1 }}>
+    <LinearGradient
+      colors={usePalette().headerGradient}
+      style={{ paddingTop: insets.top, boxShadow: SHADOWS.header, zIndex: 1 }}
+    >
       <View className="w-full max-w-2xl gap-2 self-center px-4 py-2.5">
         <View className="min-h-11 flex-row items-center gap-3">
-          {isTab ? leading : <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />}
+          {isTab ? (
+            leading
+          ) : (
+            <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
+          )}
           <View className="flex-1">
-            <Text variant={isTab && !subtitle ? 'figure' : 'title'} tabular={false} role="heading" numberOfLines={2} className={align}>
+            <Text
+              variant={isTab && !subtitle ? 'figure' : 'title'}
+              tabular={false}
+              role="heading"
+              numberOfLines={2}
+              className={align}
+            >
               {title}
             </Text>
             {subtitle ? (

@@ -7,7 +7,15 @@ import { usePalette } from '../theme/usePalette';
 import { inkOf, type Ink } from './Text';
 
 /** Hidden from screen readers: the text or label beside it carries the meaning. */
-export function Icon({ name, size = 20, color = 'muted' }: { name: IconName; size?: number; color?: Ink }): ReactElement {
+export function Icon({
+  name,
+  size = 20,
+  color = 'muted',
+}: {
+  name: IconName;
+  size?: number;
+  color?: Ink;
+}): ReactElement {
   return <Ionicons name={name} size={size} color={inkOf(usePalette(), color)} aria-hidden />;
 }
 

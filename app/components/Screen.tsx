@@ -16,10 +16,16 @@ function useBottomInset(): number {
   return useIsTab() ? 0 : bottom;
 }
 
-type BodyProps = Pick<ScrollViewProps, 'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'refreshControl' | 'tabIndex'>;
+type BodyProps = Pick<
+  ScrollViewProps,
+  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'refreshControl' | 'tabIndex'
+>;
 
 /** Spread on a `FlatList` or `SectionList` that is a screen's body: the gutter, the gaps and pull to refresh. */
-export function useBodyProps({ onRefresh, gap = 12 }: { onRefresh?: () => Promise<unknown>; gap?: number } = {}): BodyProps {
+export function useBodyProps({
+  onRefresh,
+  gap = 12,
+}: { onRefresh?: () => Promise<unknown>; gap?: number } = {}): BodyProps {
   const [refreshing, setRefreshing] = useState(false);
   const { card, tones } = usePalette();
   const bottomInset = useBottomInset();
@@ -33,9 +39,22 @@ export function useBodyProps({ onRefresh, gap = 12 }: { onRefresh?: () => Promis
     keyboardShouldPersistTaps: 'handled',
     // Lets a keyboard scroll a body that holds no control. Android would stop on it as if it were one.
     tabIndex: Platform.OS === 'web' ? 0 : undefined,
-    contentContainerStyle: { gap, padding: GUTTER, paddingBottom: GUTTER + bottomInset, width: '100%', maxWidth: WIDEST_COLUMN, alignSelf: 'center' },
+    contentContainerStyle: {
+      gap,
+      padding: GUTTER,
+      paddingBottom: GUTTER + bottomInset,
+      width: '100%',
+      maxWidth: WIDEST_COLUMN,
+      alignSelf: 'center',
+    },
     refreshControl: onRefresh && (
-      <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={tones.blue.accent} colors={[tones.blue.accent]} progressBackgroundColor={card} />
+      <RefreshControl
+        refreshing={refreshing}
+        onRefresh={refresh}
+        tintColor={tones.blue.accent}
+        colors={[tones.blue.accent]}
+        progressBackgroundColor={card}
+      />
     ),
   };
 }

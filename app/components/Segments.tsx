@@ -11,7 +11,12 @@ interface SegmentsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function Segments<Value extends string>({ label, options, value, onChange }: SegmentsProps<Value>): ReactElement {
+export function Segments<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentsProps<Value>): ReactElement {
   return (
     <View role="tablist" aria-label={label} className="flex-row rounded-xl bg-grey-tint p-0.5">
       {options.map((option) => {
@@ -25,7 +30,12 @@ export function Segments<Value extends string>({ label, options, value, onChange
             onPress={() => onChange(option.value)}
             className={`flex-1 flex-row items-center justify-center gap-1.5 rounded-[10px] px-2 py-1 ${selected ? 'bg-blue-solid' : 'bg-grey-tint'}`}
           >
-            <Text variant="label" weight="semibold" color={selected ? 'onSolid' : 'body'} className="shrink text-center">
+            <Text
+              variant="label"
+              weight="semibold"
+              color={selected ? 'onSolid' : 'body'}
+              className="shrink text-center"
+            >
               {option.label}
             </Text>
             {Boolean(option.count) && (

@@ -20,7 +20,15 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ visible, title, onClose, isDirty, footer, scroll = true, children }: SheetProps): ReactElement | null {
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  isDirty,
+  footer,
+  scroll = true,
+  children,
+}: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
@@ -31,7 +39,10 @@ export function Sheet({ visible, title, onClose, isDirty, footer, scroll = true,
 
   return (
     <Overlay label={title} place="bottom" onClose={close}>
-      <View className="w-full max-w-xl shrink self-center rounded-t-[20px] bg-card" style={{ paddingBottom: insets.bottom }}>
+      <View
+        className="w-full max-w-xl shrink self-center rounded-t-[20px] bg-card"
+        style={{ paddingBottom: insets.bottom }}
+      >
         <View className="flex-row items-center gap-3 px-4 pb-2 pt-4">
           <Text variant="title" role="heading" aria-level={2} className="flex-1">
             {title}

@@ -23,7 +23,16 @@ export function StatusChip({ label, tone, icon, testID }: StatusChipProps): Reac
         accessibilityRole="text"
         icon={icon && (() => <Icon name={icon} size={14} color={tone} />)}
         style={{ backgroundColor: tint, borderRadius: 999, flexShrink: 1 }}
-        textStyle={{ color: text, fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 16, minHeight: 16, marginVertical: 4, marginLeft: icon ? 0 : 10, marginRight: 10 }}
+        textStyle={{
+          color: text,
+          fontFamily: FONTS.semibold,
+          fontSize: 12,
+          lineHeight: 16,
+          minHeight: 16,
+          marginVertical: 4,
+          marginLeft: icon ? 0 : 10,
+          marginRight: 10,
+        }}
       >
         {label}
       </Chip>

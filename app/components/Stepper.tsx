@@ -16,7 +16,14 @@ interface StepperProps {
 export function Stepper({ label, caption, previousLabel, nextLabel, onPrevious, onNext }: StepperProps): ReactElement {
   return (
     <View className="flex-row items-center justify-between gap-2">
-      <IconButton icon="chevron-back" variant="plain" tone="blue" label={previousLabel} onPress={onPrevious} disabled={!onPrevious} />
+      <IconButton
+        icon="chevron-back"
+        variant="plain"
+        tone="blue"
+        label={previousLabel}
+        onPress={onPrevious}
+        disabled={!onPrevious}
+      />
       <View className="shrink items-center" aria-live="polite">
         <Text variant="strong" className="text-center">
           {label}
@@ -27,7 +34,14 @@ export function Stepper({ label, caption, previousLabel, nextLabel, onPrevious, 
           </Text>
         ) : null}
       </View>
-      <IconButton icon="chevron-forward" variant="plain" tone="blue" label={nextLabel} onPress={onNext} disabled={!onNext} />
+      <IconButton
+        icon="chevron-forward"
+        variant="plain"
+        tone="blue"
+        label={nextLabel}
+        onPress={onNext}
+        disabled={!onNext}
+      />
     </View>
   );
 }

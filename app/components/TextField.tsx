@@ -26,7 +26,11 @@ export function TextField(props: TextFieldProps): ReactElement {
         textAlignVertical={input.multiline ? 'top' : 'center'}
         maxFontSizeMultiplier={2}
         className={`min-w-0 flex-1 px-3 py-3 web:outline-none ${input.multiline ? 'max-h-48 min-h-24' : 'min-h-12'}`}
-        style={{ fontFamily: FONTS.regular, fontSize: 16, color: input.editable === false ? palette.muted : palette.text }}
+        style={{
+          fontFamily: FONTS.regular,
+          fontSize: 16,
+          color: input.editable === false ? palette.muted : palette.text,
+        }}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);
@@ -48,9 +52,13 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<Te
 }
 
 /** A `TextField` bound to react-hook-form. It shows the field's error message, and takes the focus when refused. */
-export function FormTextField<Values extends FieldValues, Output>(
-  { control, name, onChangeText, onBlur, ...props }: FormTextFieldProps<Values, Output>,
-): ReactElement {
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  onChangeText,
+  onBlur,
+  ...props
+}: FormTextFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const input = useRef<TextInput>(null);
   useImperativeHandle(field.ref, () => ({ focus: () => input.current?.focus() }), []);

@@ -17,7 +17,8 @@ export function useSignOut(): { isSigningOut: boolean; askToSignOut: () => Promi
         count > 0
           ? { message: t('auth.signOut.unsynced', { count }), confirmLabel: t('auth.signOut.discard') }
           : { message: t('auth.signOut.synced'), confirmLabel: t('auth.signOut.action') };
-      if (await confirm({ ...question, title: t('auth.signOut.title'), tone: 'red', icon: 'log-out-outline' })) await signOut();
+      if (await confirm({ ...question, title: t('auth.signOut.title'), tone: 'red', icon: 'log-out-outline' }))
+        await signOut();
     } catch (error) {
       toastError(error);
     } finally {

@@ -27,7 +27,14 @@ function TabButton({ tab, selected, onPress }: { tab: Tab; selected: boolean; on
       className="flex-1 items-center gap-0.5 pb-1.5 pt-2"
     >
       <Icon name={selected ? tab.activeIcon : tab.icon} size={24} color={color} />
-      <Text variant="caption" weight="medium" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="caption"
+        weight="medium"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
         {t(tab.label)}
       </Text>
       {count > 0 && (
@@ -46,7 +53,12 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
     <View className="border-t border-border bg-card" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-2xl flex-row self-center">
         {TABS.map((tab, index) => (
-          <TabButton key={tab.name} tab={tab} selected={index === state.index} onPress={() => navigation.navigate(tab.name)} />
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            selected={index === state.index}
+            onPress={() => navigation.navigate(tab.name)}
+          />
         ))}
       </View>
     </View>

@@ -1,6 +1,4 @@
 import { more } from '../screens/more/routes';
 import type { Feature } from './feature';
 
-export const FEATURES: readonly Feature[] = [
-  more,
-];
+export const FEATURES: readonly Feature[] = [more];

@@ -5,5 +5,7 @@ import type { CalendarProps } from './types';
 
 export function Calendar({ value, min, max, onChange }: CalendarProps): ReactElement {
   const { t } = useTranslation();
-  return <DateField label={t('common.date')} testID="date-picker" value={value} min={min} max={max} onChange={onChange} />;
+  return (
+    <DateField label={t('common.date')} testID="date-picker" value={value} min={min} max={max} onChange={onChange} />
+  );
 }

@@ -11,7 +11,16 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import type { DateFieldProps } from './types';
 
-export function DateField({ value, onChange, onClear, min, max, disabled, testID, ...field }: DateFieldProps): ReactElement {
+export function DateField({
+  value,
+  onChange,
+  onClear,
+  min,
+  max,
+  disabled,
+  testID,
+  ...field
+}: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { today } = useDay();

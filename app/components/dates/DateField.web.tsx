@@ -5,7 +5,16 @@ import { SchemeContext, usePalette } from '../../theme/usePalette';
 import { Field } from '../Field';
 import type { DateFieldProps } from './types';
 
-export function DateField({ value, onChange, onClear, min, max, disabled, testID, ...field }: DateFieldProps): ReactElement {
+export function DateField({
+  value,
+  onChange,
+  onClear,
+  min,
+  max,
+  disabled,
+  testID,
+  ...field
+}: DateFieldProps): ReactElement {
   const palette = usePalette();
   const colorScheme = useContext(SchemeContext);
   const [focused, setFocused] = useState(false);

@@ -30,7 +30,13 @@ function CalendarSheet({ request, answer }: PickerProps): ReactElement {
       visible
       title={request.title}
       onClose={() => answer(null)}
-      footer={<Button label={request.confirmLabel ?? t('common.done')} testID="date-picker-done" onPress={() => answer(date)} />}
+      footer={
+        <Button
+          label={request.confirmLabel ?? t('common.done')}
+          testID="date-picker-done"
+          onPress={() => answer(date)}
+        />
+      }
     >
       <Calendar {...request} value={Platform.OS === 'web' ? picked : date} onChange={setPicked} />
     </Sheet>

@@ -13,4 +13,17 @@ import { sync } from './sync';
 import { time } from './time';
 import { faults } from './faults';
 
-export const de: Translation<typeof en> = { absences, auth, balance, common, inbox, more, receipts, settings, shortcuts, sync, time, faults };
+export const de: Translation<typeof en> = {
+  absences,
+  auth,
+  balance,
+  common,
+  inbox,
+  more,
+  receipts,
+  settings,
+  shortcuts,
+  sync,
+  time,
+  faults,
+};

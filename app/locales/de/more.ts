@@ -1,4 +1,9 @@
 import type { more as english } from '../en/more';
 import type { Translation } from '../translation';
 
-export const more: Translation<typeof english> = { title: 'Mehr', work: 'Ihre Arbeit', app: 'Diese App', version: 'Version {{version}}' };
+export const more: Translation<typeof english> = {
+  title: 'Mehr',
+  work: 'Ihre Arbeit',
+  app: 'Diese App',
+  version: 'Version {{version}}',
+};

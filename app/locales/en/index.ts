@@ -11,6 +11,8 @@ import { shortcuts } from './shortcuts';
 import { sync } from './sync';
 import { time } from './time';
 
-const faults: Record<string, string> = Object.fromEntries(Object.entries(FAULTS).map(([code, [, text]]) => [code, text]));
+const faults: Record<string, string> = Object.fromEntries(
+  Object.entries(FAULTS).map(([code, [, text]]) => [code, text]),
+);
 
 export const en = { absences, auth, balance, common, inbox, more, receipts, settings, shortcuts, sync, time, faults };

@@ -13,7 +13,9 @@ const formSchema = signInSchema.extend({ server: z.string() });
 
 const resolver = zodResolver(formSchema, {
   error: (issue) =>
-    issue.code === 'too_big' ? errorText(new RuleError('too_long', undefined, { max: Number(issue.maximum) })) : i18n.t('auth.required'),
+    issue.code === 'too_big'
+      ? errorText(new RuleError('too_long', undefined, { max: Number(issue.maximum) }))
+      : i18n.t('auth.required'),
 });
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, submitBehavior: 'submit' } as const;
@@ -24,7 +26,12 @@ export function SignInScreen({ expired }: { expired?: { server: string; user: Us
   const server = expired?.server ?? defaultServerAddress;
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver,
-    defaultValues: { server, workspaceId: expired?.user.workspaceId ?? '', email: expired?.user.email ?? '', password: '' },
+    defaultValues: {
+      server,
+      workspaceId: expired?.user.workspaceId ?? '',
+      email: expired?.user.email ?? '',
+      password: '',
+    },
   });
   const [showsServer, setShowsServer] = useState(server === '');
   const [showsPassword, setShowsPassword] = useState(false);
@@ -43,7 +50,9 @@ export function SignInScreen({ expired }: { expired?: { server: string; user: Us
 
   return (
     <Welcome title={t('common.appName')} subtitle={t('auth.subtitle')}>
-      {expired && <Banner tone="amber" icon="time-outline" title={t('auth.expired.title')} message={t('auth.expired.message')} />}
+      {expired && (
+        <Banner tone="amber" icon="time-outline" title={t('auth.expired.title')} message={t('auth.expired.message')} />
+      )}
       <Card className="gap-4">
         <FormTextField
           {...VERBATIM}
@@ -98,10 +107,23 @@ export function SignInScreen({ expired }: { expired?: { server: string; user: Us
           />
         )}
         {failure ? <Banner tone="red" testID="sign-in-error" message={failure} /> : null}
-        <Button testID="sign-in-submit" label={t('auth.signIn')} busy={formState.isSubmitting} onPress={submitOnce} className="mt-1" />
+        <Button
+          testID="sign-in-submit"
+          label={t('auth.signIn')}
+          busy={formState.isSubmitting}
+          onPress={submitOnce}
+          className="mt-1"
+        />
       </Card>
       {canChooseServer && !showsServer && (
-        <Button compact variant="plain" icon="server-outline" label={t('auth.changeServer')} onPress={() => setShowsServer(true)} className="self-center" />
+        <Button
+          compact
+          variant="plain"
+          icon="server-outline"
+          label={t('auth.changeServer')}
+          onPress={() => setShowsServer(true)}
+          className="self-center"
+        />
       )}
     </Welcome>
   );

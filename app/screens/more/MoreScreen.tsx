@@ -21,13 +21,19 @@ export function MoreScreen(): ReactElement {
             {rows
               .filter((row) => row.group === group)
               .map(({ label, icon, tone, screen }) => (
-                <Row key={screen} title={t(label)} icon={icon} tone={tone} onPress={() => navigation.navigate(screen)} />
+                <Row
+                  key={screen}
+                  title={t(label)}
+                  icon={icon}
+                  tone={tone}
+                  onPress={() => navigation.navigate(screen)}
+                />
               ))}
           </RowGroup>
         ))}
       <SignOutButton />
       <Text variant="caption" className="text-center">
-        {t('more.version', { version: Constants.expoConfig?.version })}
+        {t('more.version', { version: Constants.expoConfig?.version ?? '' })}
       </Text>
     </Screen>
   );

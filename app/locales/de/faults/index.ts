@@ -1,7 +1,16 @@
 import type { FaultCode } from '../../../../domain';
 import { absenceFaults } from './absences';
+import { deviceFaults } from './device';
 import { generalFaults } from './general';
+import { moneyFaults } from './money';
 import { receiptFaults } from './receipts';
 import { timeFaults } from './time';
 
-export const faults: Record<FaultCode, string> = { ...generalFaults, ...timeFaults, ...absenceFaults, ...receiptFaults };
+export const faults: Record<FaultCode, string> = {
+  ...generalFaults,
+  ...timeFaults,
+  ...absenceFaults,
+  ...receiptFaults,
+  ...deviceFaults,
+  ...moneyFaults,
+};

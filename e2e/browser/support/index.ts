@@ -1,0 +1,2 @@
+export { startCompany } from '../../support/company';
+export { openDevice } from './device';

@@ -1,0 +1,2 @@
+export { startCompany } from '../../support/company';
+export { openPhone } from './phone';

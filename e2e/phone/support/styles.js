@@ -1,0 +1,1 @@
+// Metro compiles the style sheet; under Jest, classes have no effect.
