@@ -10,7 +10,11 @@ export default defineConfig({
       project('domain', ['domain/**/*.test.ts']),
       project('backend', ['backend/**/*.test.ts']),
       project('app', ['app/**/*.test.ts', 'e2e/simulation/**/*.test.ts']),
-      project('browser', ['e2e/browser/**/*.test.ts'], { globalSetup: 'e2e/browser/support/prepare.ts', testTimeout: 120_000, expect: { poll: { timeout: 20_000 } } }),
+      project('browser', ['e2e/browser/**/*.test.ts'], {
+        globalSetup: 'e2e/browser/support/prepare.ts',
+        testTimeout: 120_000,
+        expect: { poll: { timeout: 20_000 } },
+      }),
     ],
   },
 });

@@ -25,7 +25,11 @@ export function Entrance({ rise, children }: { rise: number; children: ReactNode
     Animated.timing(opacity, { toValue: 1, duration: 200, useNativeDriver: Platform.OS !== 'web' }).start();
   }, [opacity]);
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [rise, 0] });
-  return <Animated.View testID="entrance" style={{ flexShrink: 1, opacity, transform: [{ translateY }] }}>{children}</Animated.View>;
+  return (
+    <Animated.View testID="entrance" style={{ flexShrink: 1, opacity, transform: [{ translateY }] }}>
+      {children}
+    </Animated.View>
+  );
 }
 
 interface OverlayProps {

@@ -50,15 +50,22 @@ export async function startNetwork(serverUrl) {
     // On a reused connection, a browser would repeat a dropped request by itself.
     const closing = { connection: 'close' };
     if (fault?.status) {
-      const reply = () => response.writeHead(fault.status, { ...closing, 'content-type': 'application/json' }).end(JSON.stringify(fault.body));
+      const reply = () =>
+        response
+          .writeHead(fault.status, { ...closing, 'content-type': 'application/json' })
+          .end(JSON.stringify(fault.body));
       return request.resume().on('end', reply);
     }
 
     network.requests.push(line);
-    const upstream = forward(serverUrl + request.url, { method: request.method, headers: request.headers, agent: false }, (reply) => {
-      if (fault) return reply.resume().on('end', () => response.destroy());
-      reply.pipe(response.writeHead(reply.statusCode, { ...reply.headers, ...closing }));
-    });
+    const upstream = forward(
+      serverUrl + request.url,
+      { method: request.method, headers: request.headers, agent: false },
+      (reply) => {
+        if (fault) return reply.resume().on('end', () => response.destroy());
+        reply.pipe(response.writeHead(reply.statusCode, { ...reply.headers, ...closing }));
+      },
+    );
     request.pipe(upstream.on('error', () => response.destroy()));
   });
 

@@ -18,7 +18,9 @@ export async function openDevice(company, options = {}) {
   const { as, zone = 'Europe/Berlin', locale = 'en-GB', dark = false, width = 390, height = 844 } = options;
   launching ??= chromium.launch({ executablePath: inject('chromiumPath') });
   const network = await startNetwork(company.url);
-  const context = await (await launching).newContext({
+  const context = await (
+    await launching
+  ).newContext({
     baseURL: network.url,
     viewport: { width, height },
     deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1,
@@ -81,7 +83,9 @@ export async function openDevice(company, options = {}) {
     async accessFaults() {
       await settle(page);
       await page.evaluate(AXE_SOURCE);
-      const { violations } = await page.evaluate("axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] })");
+      const { violations } = await page.evaluate(
+        "axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] })",
+      );
       return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
     },
     /** Saves a picture if SCREENSHOTS names a folder. */
@@ -99,4 +103,6 @@ export async function openDevice(company, options = {}) {
 
 /** Waits until no sheet, dialog or toast is still fading in. */
 const settle = (page) =>
-  page.waitForFunction(() => [...document.querySelectorAll('[data-testid=entrance]')].every((part) => part.style.opacity === '1'));
+  page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-testid=entrance]')].every((part) => part.style.opacity === '1'),
+  );

@@ -11,7 +11,16 @@ beforeEach(() => {
 process.env.no_proxy = '127.0.0.1';
 
 // What Hermes lacks, so that code which needs it fails here too.
-for (const name of ['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale', 'Segmenter', 'DurationFormat', 'supportedValuesOf']) {
+for (const name of [
+  'PluralRules',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'DisplayNames',
+  'Locale',
+  'Segmenter',
+  'DurationFormat',
+  'supportedValuesOf',
+]) {
   delete Intl[name];
 }
 delete Intl.NumberFormat.prototype.formatToParts;
@@ -19,10 +28,13 @@ delete Intl.DateTimeFormat.prototype.formatRange;
 require('intl-pluralrules');
 
 AppState.currentState = 'active';
-AppState.addEventListener = (type, listener) => subscribe(type === 'change' ? hardware.appStateListeners : new Set(), listener);
+AppState.addEventListener = (type, listener) =>
+  subscribe(type === 'change' ? hardware.appStateListeners : new Set(), listener);
 BackHandler.addEventListener = (_, listener) => subscribe(hardware.backListeners, listener);
 
-jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@react-native-community/datetimepicker', () => ({
