@@ -1,7 +1,7 @@
 import { yearsAfter, type IsoDate } from '../dates';
 import { RuleError } from '../faults';
 import type { EntryDraft } from '../records';
-import { DAY_SECONDS, formatDuration } from './format';
+import { DAY_SECONDS, formatDuration, wholeMinutes } from './format';
 
 export const sumSeconds = (entries: readonly Pick<EntryDraft, 'seconds' | 'deleted'>[]): number =>
   entries.reduce((sum, entry) => (entry.deleted ? sum : sum + entry.seconds), 0);
@@ -12,6 +12,10 @@ export const roomFor = (entry: Pick<EntryDraft, 'id' | 'date'>, entries: readonl
 
 export function checkDateInReach(date: IsoDate, today: IsoDate): void {
   if (date > today && date > yearsAfter(today, 1)) throw new RuleError('date_too_far', 'date');
+}
+
+export function checkRoom(seconds: number, room: number): void {
+  if (seconds > room) throw new RuleError('day_too_long', 'seconds', { free: formatDuration(wholeMinutes(room)) });
 }
 
 /** Throws the first rule that `entry` breaks. `entries` must include those of its day. */
@@ -25,8 +29,5 @@ export function checkEntry(entry: EntryDraft, entries: readonly EntryDraft[], to
   const mayBeEmpty = entry.startedAt !== null || entry.needsReview;
   if (entry.seconds < (mayBeEmpty ? 0 : 1)) throw new RuleError('duration_not_positive', 'seconds');
   if (entry.seconds > DAY_SECONDS) throw new RuleError('duration_too_long', 'seconds');
-  const room = roomFor(entry, entries);
-  if (entry.seconds > room) {
-    throw new RuleError('day_too_long', 'seconds', { free: formatDuration(room - (room % 60)) });
-  }
+  checkRoom(entry.seconds, roomFor(entry, entries));
 }

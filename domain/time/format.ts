@@ -1,7 +1,7 @@
 export const HOUR_SECONDS = 3_600;
 export const DAY_SECONDS = 24 * HOUR_SECONDS;
 
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
+export const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 const roundedMinutes = (seconds: number): number => Math.round(Math.abs(seconds) / 60);
 
@@ -17,4 +17,6 @@ export const formatDifference = (seconds: number): string =>
 
 /** `h:mm:ss`, for a running timer. */
 export const formatStopwatch = (seconds: number): string =>
-  `${formatDuration(seconds - (seconds % 60))}:${twoDigits(seconds % 60)}`;
+  `${formatDuration(wholeMinutes(seconds))}:${twoDigits(seconds % 60)}`;
+
+export const wholeMinutes = (seconds: number): number => seconds - (seconds % 60);

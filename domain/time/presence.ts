@@ -50,7 +50,7 @@ export function closePresence(presence: PresenceDraft, end: number, zone = zoneO
     .map((date): PresenceDraft => {
       // Two devices that split the same shift must arrive at the same ids.
       const start =
-        date === presence.date ? {} : { id: `${presence.id}-${date}`, date, from: '00:00', fromFold: false };
+        date === presence.date ? {} : { id: `${presence.id.slice(-89)}-${date}`, date, from: '00:00', fromFold: false };
       const finish = date === last.date ? { to: last.time, toFold: last.fold } : { to: '24:00', toFold: false };
       return { ...presence, ...SETTLED, ...start, ...finish };
     })

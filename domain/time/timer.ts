@@ -1,7 +1,7 @@
-import { toInstant } from '../dates';
+import { addDays, toInstant } from '../dates';
 import { RuleError } from '../faults';
 import { SETTLED, type EntryDraft } from '../records';
-import { dateAt, type Moment } from '../zone';
+import { dateAt, msAt, wallClockAt, type ClockTime, type Moment } from '../zone';
 import { checkEntry, roomFor } from './entries';
 import { HOUR_SECONDS } from './format';
 
@@ -85,4 +85,50 @@ export function startTimer(
   const started = { ...blankEntry(work, { ...owner, date: today }), startedAt: toInstant(moment.now) };
   checkEntry(started, entries, today);
   return [...stopAllTimers(entries, moment.now), started];
+}
+
+/**
+ * Runs an entry on. One that must stay as it is gets a new entry for the same work instead:
+ * it lies on another day, was typed as start and end, or still waits for its review.
+ */
+export function continueEntry(
+  entry: EntryDraft,
+  newId: string,
+  entries: readonly EntryDraft[],
+  moment: Moment,
+): EntryDraft[] {
+  if (isRunning(entry)) return [];
+  if (entry.date !== dateAt(moment) || entry.startTime !== null || entry.needsReview) {
+    return startTimer(entry, { id: newId, userId: entry.userId }, entries, moment);
+  }
+  return [...stopAllTimers(entries, moment.now), { ...entry, startedAt: toInstant(moment.now) }];
+}
+
+/** The past moment that a typed start means: the nearest to the present start, which may be across midnight. */
+export function startMeantBy(time: ClockTime, startedAt: number, { now, zone }: Moment): number {
+  const date = dateAt({ now: startedAt, zone });
+  const dayBefore = msAt(addDays(date, -1), time, zone);
+  const [nearest] = [
+    ...(now - dayBefore <= FORGOTTEN_AFTER_SECONDS * 1000 ? [dayBefore] : []),
+    msAt(date, time, zone),
+    msAt(date, time, zone, true),
+    msAt(addDays(date, 1), time, zone),
+  ]
+    .filter((ms) => ms <= now)
+    .sort((a, b) => Math.abs(a - startedAt) - Math.abs(b - startedAt));
+  if (nearest === undefined) throw new RuleError('start_in_future', 'startTime');
+  return nearest;
+}
+
+/** A first run takes its date along. A later run cannot reach back into time that the entry holds already. */
+export function moveStart(entry: EntryDraft, start: number, { now, zone }: Moment): EntryDraft {
+  if (entry.startedAt === null) throw new RuleError('no_timer_running');
+  if (start > now) throw new RuleError('start_in_future', 'startTime');
+  if (entry.seconds === 0) return { ...entry, startedAt: toInstant(start), date: dateAt({ now: start, zone }) };
+  const lastStop = entry.lastRun && entry.lastRun.to <= entry.startedAt ? Date.parse(entry.lastRun.to) : start;
+  // A typed time has no seconds, so the minute of the last stop means that stop.
+  if (start <= lastStop - 60_000) {
+    throw new RuleError('start_before_last_stop', 'startTime', { time: wallClockAt({ now: lastStop, zone }).time });
+  }
+  return { ...entry, startedAt: toInstant(Math.max(start, lastStop)) };
 }

@@ -1,0 +1,67 @@
+import { addDays } from '../dates';
+import type { EntryDraft, PresenceDraft } from '../records';
+import { msAt, type Moment } from '../zone';
+import { countedRun } from './editing';
+import { sumSeconds } from './entries';
+import { LONGEST_SHIFT_SECONDS, presenceEnd, presenceStart, zoneOf } from './presence';
+import { runOf } from './review';
+import { presentSeconds } from './workingTime';
+
+export interface LikelyEnd {
+  reason: 'clockOut' | 'lastEntry' | 'target';
+  at: number;
+}
+
+/** What else is known of the day on which a run began, and of the day after. */
+export interface Surroundings {
+  entries: readonly EntryDraft[];
+  presences: readonly PresenceDraft[];
+  targetSeconds: number;
+}
+
+const isPlausible = (start: number, at: number, latest: number): boolean =>
+  at - start >= 60_000 && at <= Math.min(latest, start + LONGEST_SHIFT_SECONDS * 1000);
+
+/** The plausible ones, each minute once, in the order given. */
+const plausible = (ends: LikelyEnd[], start: number, latest: number): LikelyEnd[] =>
+  ends
+    .filter(({ at }) => isPlausible(start, at, latest))
+    .filter(
+      ({ at }, index, all) =>
+        all.findIndex((other) => Math.floor(other.at / 60_000) === Math.floor(at / 60_000)) === index,
+    );
+
+/** Each clock-out since the timer began, the last first, then the moment at which the day's target was met. */
+export function likelyTimerEnds(entry: EntryDraft, around: Surroundings, moment: Moment): LikelyEnd[] {
+  const run = runOf(entry);
+  if (!run) return [];
+  const goesOnNextDay = ({ date, to }: PresenceDraft): boolean =>
+    to === '24:00' && around.presences.some((other) => other.date === addDays(date, 1) && other.from === '00:00');
+  const clockOuts = around.presences
+    .filter((presence) => !presence.needsReview && !goesOnNextDay(presence))
+    .flatMap((presence) => presenceEnd(presence, zoneOf(presence, moment.zone)) ?? [])
+    .sort((a, b) => b - a)
+    .map((at): LikelyEnd => ({ reason: 'clockOut', at }));
+  const booked =
+    run.secondsBefore + sumSeconds(around.entries.filter(({ id, date }) => date === entry.date && id !== entry.id));
+  const target: LikelyEnd = { reason: 'target', at: run.from + (around.targetSeconds - booked) * 1000 };
+  return plausible([...clockOuts, target], run.from, run.to ?? moment.now);
+}
+
+/** The end of the shift's last entry, then the moment at which the day's target was met. */
+export function likelyPresenceEnds(presence: PresenceDraft, around: Surroundings, moment: Moment): LikelyEnd[] {
+  const zone = zoneOf(presence, moment.zone);
+  const start = presenceStart(presence, zone);
+  const entryEnds = around.entries
+    .filter(({ startedAt, needsReview }) => startedAt === null && !needsReview)
+    .flatMap((entry) =>
+      entry.endTime ? msAt(entry.date, entry.endTime, zone) : (countedRun(entry, moment.now)?.to ?? []),
+    )
+    .filter((at) => isPlausible(start, at, moment.now));
+  const others = around.presences.filter(({ id, date }) => date === presence.date && id !== presence.id);
+  const ends: LikelyEnd[] = [
+    { reason: 'lastEntry', at: Math.max(...entryEnds) },
+    { reason: 'target', at: start + (around.targetSeconds - presentSeconds(others, zone)) * 1000 },
+  ];
+  return plausible(ends, start, moment.now);
+}
