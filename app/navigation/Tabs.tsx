@@ -3,12 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../components';
-import type { Tab, TabParams } from './feature';
+import { useNoCount, type Tab, type TabParams } from './feature';
 import { TABS } from './routes';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabParams>();
-
-const useNoCount = (): number => 0;
 
 function TabButton({ tab, selected, onPress }: { tab: Tab; selected: boolean; onPress: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -42,11 +42,15 @@ export interface Tab {
   useCount?: () => number;
 }
 
+export const useNoCount = (): number => 0;
+
 export interface MoreRow {
   label: TextKey;
   icon: IconName;
   tone: Tone;
   group: 'work' | 'app';
+  /** A hook, as on a tab. */
+  useCount?: () => number;
   /** A screen that needs no params. */
   screen: { [Name in keyof RootParams]: undefined extends RootParams[Name] ? Name : never }[keyof RootParams];
 }

@@ -1,4 +1,5 @@
 import type { Feature } from '../../navigation/feature';
+import { useCountToDecide } from '../sync/useSyncOverview';
 import { MoreScreen } from './MoreScreen';
 
 export const more: Feature = {
@@ -9,5 +10,6 @@ export const more: Feature = {
     icon: 'ellipsis-horizontal-circle-outline',
     activeIcon: 'ellipsis-horizontal-circle',
     component: MoreScreen,
+    useCount: useCountToDecide,
   },
 };
