@@ -1,6 +1,7 @@
 import {
   dayBalances,
   dayTarget,
+  differenceThroughYesterday,
   firstBalanceYear,
   formatDifference,
   formatDuration,
@@ -163,8 +164,8 @@ describe("today's outlook", () => {
     todayOutlook(ledgerOf('2027-01-04', { entries: [...booked, ...timers] }), timers, at(time));
 
   it('gives the difference through yesterday, what is left and when that is done', () => {
+    expect(differenceThroughYesterday(ledgerOf('2027-01-04', { entries: booked }))).toBe(HOUR);
     expect(outlook([], '12:00')).toMatchObject({
-      throughYesterday: HOUR,
       running: null,
       left: 5 * HOUR,
       doneAt: '17:00',

@@ -8,8 +8,6 @@ import { dayTarget } from './target';
 import { yearFigures, type Ledger } from './year';
 
 export interface TodayOutlook {
-  /** The year's difference before today's target and entries. */
-  throughYesterday: number;
   today: Figures;
   /** The running timer's current run, which is not yet in the actual. */
   running: number | null;
@@ -19,20 +17,24 @@ export interface TodayOutlook {
   doneAt: ClockTime | null;
 }
 
+const todayFigures = ({ today, plan, currentEntries }: Ledger): Figures =>
+  figuresOf(dayTarget(today, plan).seconds, sumSeconds(currentEntries.filter(({ date }) => date === today)));
+
+/** The year's difference before today's target and entries. */
+export function differenceThroughYesterday(ledger: Ledger): number {
+  const [year, today] = [yearFigures(yearOf(ledger.today), ledger), todayFigures(ledger)];
+  return figuresOf(year.target - today.target, year.actual - today.actual).difference;
+}
+
 /** `timers` must include the running entry, if there is one. */
 export function todayOutlook(ledger: Ledger, timers: readonly EntryDraft[], moment: Moment): TodayOutlook {
-  const year = yearFigures(yearOf(ledger.today), ledger);
-  const today = figuresOf(
-    dayTarget(ledger.today, ledger.plan).seconds,
-    sumSeconds(ledger.currentEntries.filter(({ date }) => date === ledger.today)),
-  );
+  const today = todayFigures(ledger);
   const timer = timers.find(isRunning);
   const running = timer ? runSeconds(timer, moment.now) : null;
   const worked = today.actual + (timer?.date === ledger.today ? (running ?? 0) : 0);
   const left = Math.max(0, -figuresOf(today.target, worked).difference);
   const end = wallClockAt({ ...moment, now: moment.now + (today.target - worked) * 1000 });
   return {
-    throughYesterday: figuresOf(year.target - today.target, year.actual - today.actual).difference,
     today,
     running,
     left,
