@@ -20,7 +20,7 @@ export function standingOf(difference: number): Standing {
 /** For screen readers, which may skip a sign and read h:mm as a time of day. */
 export function spokenDuration(seconds: number): string {
   const minutes = Math.round(Math.abs(seconds) / 60);
-  const parts = [i18n.t('balance.spoken.hours', { count: Math.floor(minutes / 60) })];
+  const parts: string[] = [i18n.t('balance.spoken.hours', { count: Math.floor(minutes / 60) })];
   if (minutes % 60 > 0) parts.push(i18n.t('balance.spoken.minutes', { count: minutes % 60 }));
   return parts.join(' ');
 }
