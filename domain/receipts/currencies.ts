@@ -85,13 +85,14 @@ export function currenciesMeantBy(text: string): string[] {
 export const regionOf = (locale: string): string | undefined =>
   /^[a-z]{2,3}(?:[-_][a-z]{4})?[-_]([a-z]{2})(?![a-z])/i.exec(locale)?.[1]?.toUpperCase();
 
-/** The currency of the locale's country, and the euro where it names none. */
-export function defaultCurrency(locale: string): string {
-  const region = regionOf(locale);
-  if (!region) return 'EUR';
+export function currencyOfRegion(region: string | undefined): string | undefined {
+  if (!region) return undefined;
   const shared = Object.entries(SHARED_CURRENCIES).find(([, regions]) => regions.includes(region));
-  return shared?.[0] ?? [...CODES].find((code) => code.startsWith(region)) ?? 'EUR';
+  return shared?.[0] ?? [...CODES].find((code) => code.startsWith(region));
 }
+
+/** The currency of the locale's country, and the euro where it names none. */
+export const defaultCurrency = (locale: string): string => currencyOfRegion(regionOf(locale)) ?? 'EUR';
 
 /** Reads a typed code or sign (`eur`, `€`) as an ISO 4217 code. */
 export function parseCurrency(text: string): string {

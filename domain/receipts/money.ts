@@ -41,6 +41,7 @@ export function parseAmount(text: string, { locale, currency }: { locale: string
     .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
     .replace(/[−–—]/g, '-')
     .replace(/\s+/g, ' ')
+    .replace(/(\d)€(\d\d)\b/, '$1,$2€')
     .trim();
   if (!typed) throw refusal('amount_required');
 

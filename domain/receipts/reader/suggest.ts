@@ -1,7 +1,14 @@
 import type { IsoDate } from '../../dates';
-import { dateSchema } from '../../records';
-import { currenciesMeantBy } from '../currencies';
-import { buildRows, type RecognizedLine } from './rows';
+import { currencyDigits } from '../currencies';
+import { fromMinorUnits } from '../money';
+import { printsDecimals } from './amounts';
+import { findCurrency } from './currency';
+import { rankDates } from './dates';
+import { readEntries } from './entries';
+import { findCountry } from './origin';
+import { rowLayouts, type RecognizedLine, type Row } from './rows';
+import { findTitle } from './title';
+import { rankAmounts, type RankedAmounts } from './totals';
 
 export interface ReceiptSuggestion {
   amount: string | null;
@@ -13,25 +20,54 @@ export interface ReceiptSuggestion {
   otherDates: IsoDate[];
 }
 
+const MAX_OTHERS = 3;
+/** The points of a total that a sum confirms. A layout that yields them is the right one. */
+const CONFIRMED = 9;
+/** How much better a less likely slope must read the bill before it is believed. */
+const LAYOUT_MARGIN = 3;
+
+interface Bill extends RankedAmounts {
+  rows: Row[];
+  text: string;
+  country: string | undefined;
+  currency: string | null;
+  digits: number;
+}
+
+/** On curled paper the frames alone can pair labels with the wrong values, so the sums choose among the layouts. */
+function readBill(lines: readonly RecognizedLine[], locale: string): Bill {
+  const layouts = rowLayouts(lines);
+  const rows: Row[] = layouts.next().value;
+  const text = rows.map((row) => row.text).join('\n');
+  const country = findCountry(text, locale);
+  const hasDecimals = printsDecimals(text);
+  const currency = findCurrency(text, country, locale, hasDecimals);
+  const style = { digits: currency ? currencyDigits(currency) : 2, hasDecimals };
+  const rank = (layout: Row[]): RankedAmounts => rankAmounts(readEntries(layout, style), currency);
+
+  let best = rank(rows);
+  const needed = best.confidence + LAYOUT_MARGIN;
+  for (const layout of best.confidence < CONFIRMED ? layouts : []) {
+    const other = rank(layout);
+    if (other.confidence >= Math.max(needed, CONFIRMED) && other.confidence > best.confidence) best = other;
+  }
+  return { ...best, rows, text, country, currency, digits: style.digits };
+}
+
 /** Suggests a receipt's fields from its recognised text. A field is null where the evidence is too thin. */
 export function suggestReceiptFields(
   lines: readonly RecognizedLine[],
-  { today }: { locale: string; today: IsoDate },
+  { locale, today }: { locale: string; today: IsoDate },
 ): ReceiptSuggestion {
-  const rows = buildRows(lines);
-  const text = rows.join('\n');
-  const amountsIn = (part: string): string[] =>
-    [...part.matchAll(/\b(\d{1,6})[.,](\d\d)(?![.,]?\d)/g)].map(([, whole, cents]) => `${Number(whole)}.${cents}`);
-  const [amount = null] = amountsIn(rows.filter((row) => /\b(total|summe|totale|totaal)\b/i.test(row)).join('\n'));
-  const [date = null, ...otherDates] = [...text.matchAll(/\b(\d\d)\.(\d\d)\.(\d{4})\b/g)]
-    .map(([, day, month, year]) => `${year}-${month}-${day}`)
-    .filter((found) => found <= today && dateSchema.safeParse(found).success);
+  const { rows, text, country, currency, digits, values, confidence } = readBill(lines, locale);
+  const amounts = values.slice(0, MAX_OTHERS + 1).map((value) => fromMinorUnits(value, digits));
+  const { dates, isFirstSure } = rankDates(rows, { today, locale, country, currency });
   return {
-    amount,
-    date,
-    currency: currenciesMeantBy(/\b(?:EUR|CHF|USD|GBP)\b|[€£]/.exec(text)?.[0] ?? '')[0] ?? null,
-    title: rows.find((row) => /[a-z]{3}/i.test(row))?.slice(0, 60) ?? null,
-    otherAmounts: [...new Set(amountsIn(text))].filter((other) => other !== amount).slice(-3),
-    otherDates: otherDates.slice(0, 3),
+    amount: confidence > 0 ? (amounts.shift() ?? null) : null,
+    date: isFirstSure ? (dates.shift() ?? null) : null,
+    currency,
+    title: findTitle(rows, text),
+    otherAmounts: amounts.slice(0, MAX_OTHERS),
+    otherDates: dates.slice(0, MAX_OTHERS),
   };
 }
