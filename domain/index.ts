@@ -4,6 +4,7 @@ export * from './csv';
 export * from './dates';
 export * from './faults';
 export * from './faults/parse';
+export * from './imaging';
 export * from './limits';
 export * from './receipts';
 export * from './records';
