@@ -12,6 +12,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { build } from 'esbuild';
+import { copyRecognitionEngine } from './recognitionEngine.mjs';
 import { runTool } from './shell.mjs';
 
 const HASHES = 'node_modules/.cache/tth';
@@ -58,6 +59,7 @@ async function makeApp(output, hash) {
   const next = `${output}-next`;
   const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', NODE_ENV: 'production' };
   runTool('expo/bin/cli', ['export', '--platform', 'web', '--output-dir', next], { quiet: true, env });
+  copyRecognitionEngine(`${next}/ocr`);
   const files = ['index.html', '_expo', 'assets']
     .flatMap((part) => filesIn(`${next}/${part}`))
     .map((path) => path.slice(next.length + 1));

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { Moment } from '../../domain';
+import type { ImageFiles } from '../platform/imageFolder';
 import type { KeyValue, StorageGuard } from '../platform/keyValue';
 import type { Secrets } from '../platform/secrets';
 
@@ -9,6 +10,7 @@ export interface Device {
   cacheStorage: KeyValue;
   storageGuard: StorageGuard;
   secrets: Secrets;
+  imageFiles: ImageFiles;
   moment: () => Moment;
   newId: () => string;
   /** Runs `task` after `ms`, and returns how to cancel that. */

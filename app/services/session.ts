@@ -6,12 +6,14 @@ import { ApiClient } from './apiClient';
 import type { Device } from './device';
 import { createSend } from './http';
 import { SyncLoop } from './syncLoop';
+import { UploadLane } from './uploads/uploadLane';
 
 /** One sign-in's store, requests and sync. All of them end with it. */
 export class Session {
   readonly store: LocalStore;
   readonly api: ApiClient;
   readonly sync: SyncLoop;
+  readonly uploads: UploadLane;
   /** This user's folder in the device's storage. Sign-out wipes it. */
   readonly storage: JsonStorage;
   readonly signal: AbortSignal;
@@ -38,11 +40,13 @@ export class Session {
     this.vault = new TokenVault(device.secrets, saved.id);
     this.api = new ApiClient({ send: createSend(device, saved.server, signal), vault: this.vault, signal, onExpired });
     this.sync = new SyncLoop(this.store, this.api, device, signal);
+    this.uploads = new UploadLane(this);
   }
 
   async open(): Promise<void> {
     await this.store.open();
     await this.store.load('me', [SINGLE_SHELF]);
+    await this.uploads.open();
     void this.sync.run();
   }
 
@@ -52,12 +56,13 @@ export class Session {
 
   /** How many things exist only on this device. */
   unsyncedCount(): number {
-    return this.store.state.getState().unsynced.length;
+    return this.store.state.getState().unsynced.length + this.uploads.unsyncedCount();
   }
 
   /** Sends what it can. Resolves when that is done or has failed. */
   async flush(): Promise<void> {
     await this.sync.run();
+    await this.uploads.run();
   }
 
   async close(): Promise<void> {
@@ -66,6 +71,6 @@ export class Session {
   }
 
   async wipe(): Promise<void> {
-    await Promise.all([this.storage.clear(), this.cache.clear()]);
+    await Promise.all([this.storage.clear(), this.cache.clear(), this.uploads.wipe()]);
   }
 }

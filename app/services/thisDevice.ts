@@ -1,5 +1,6 @@
 import { cacheStorage } from '../platform/cacheStorage';
 import { newId } from '../platform/ids';
+import { imageFiles } from '../platform/imageFiles';
 import { currentMoment } from '../platform/moment';
 import { secrets } from '../platform/secrets';
 import { storage } from '../platform/storage';
@@ -12,6 +13,7 @@ export const thisDevice: Device = {
   cacheStorage,
   storageGuard,
   secrets,
+  imageFiles,
   moment: currentMoment,
   newId,
   later(task, ms) {

@@ -1,6 +1,7 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory cannot import */
 import { configure } from '@testing-library/react-native';
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, NativeModules } from 'react-native';
+import { nativeTextRecognition } from './camera';
 import { hardware, subscribe } from './hardware';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -73,3 +74,7 @@ jest.mock('expo-localization', () => {
   const getCalendars = () => [{ timeZone: phone.zone }];
   return { getLocales, getCalendars, useLocales: getLocales, useCalendars: getCalendars };
 });
+jest.mock('expo-file-system', () => require('./files').fileSystem);
+jest.mock('expo-image-picker', () => require('./camera').imagePicker);
+jest.mock('expo-image-manipulator', () => require('./camera').imageManipulator);
+NativeModules.TextRecognition = nativeTextRecognition;
