@@ -1,0 +1,68 @@
+import { readFile, stat } from 'node:fs/promises';
+import type { Metadata, Sharp } from 'sharp';
+import { LIMITS, RuleError } from '../../../../domain';
+import { oneAtATime } from '../oneAtATime';
+
+export interface ReceiptImages {
+  full: Buffer;
+  thumb: Buffer;
+}
+
+const STORED_PIXELS = 12_000_000;
+const KEPT_AS_SENT_BYTES = 3_000_000;
+const JPEG_LONGEST_SIDE = 65_000;
+const THUMB_SIDE = 480;
+
+async function open(input: string | Buffer): Promise<Sharp> {
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+  // Photos only: the other readers, SVG above all, do far more than an upload should be able to ask for.
+  sharp.block({ operation: ['VipsForeignLoad'] });
+  sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp'] });
+  // Some cameras write files that decode with a warning. Cut-off or corrupt data is still refused.
+  return sharp(input, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+}
+
+/** The app's own scans are like this. With no metadata to remove, another encoding would only blur the print. */
+const isPlainJpeg = ({ format, exif, xmp, iptc, comments, space }: Metadata): boolean =>
+  format === 'jpeg' && space !== 'cmyk' && !exif && !xmp && !iptc && !comments;
+
+async function fullImage(path: string): Promise<Buffer> {
+  const image = await open(path);
+  const metadata = await image.metadata();
+  const { width, height } = metadata.autoOrient;
+  if (width * height > LIMITS.imagePixels) throw new RuleError('image_too_large', 'image');
+  const scale = Math.min(1, Math.sqrt(STORED_PIXELS / (width * height)), JPEG_LONGEST_SIDE / Math.max(width, height));
+  if (scale === 1 && isPlainJpeg(metadata) && (await stat(path)).size <= KEPT_AS_SENT_BYTES) return readFile(path);
+  return image
+    .resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: 'fill' })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 85 })
+    .toBuffer();
+}
+
+// A large photo takes hundreds of megabytes to decode.
+const inTurn = oneAtATime();
+
+/** An upright JPEG without location data, and its thumbnail. Making the thumbnail proves that it decodes. */
+export function decodeReceiptImage(path: string): Promise<ReceiptImages> {
+  return inTurn(async () => {
+    // A missing image library is the server's fault, and must not be blamed on the upload.
+    await import('sharp');
+    try {
+      const full = await fullImage(path);
+      const fit = { fit: 'inside', withoutEnlargement: true } as const;
+      return {
+        full,
+        thumb: await (
+          await open(full)
+        )
+          .resize(THUMB_SIDE, 2 * THUMB_SIDE, fit)
+          .jpeg()
+          .toBuffer(),
+      };
+    } catch (error) {
+      throw error instanceof RuleError ? error : new RuleError('not_an_image', 'image');
+    }
+  });
+}

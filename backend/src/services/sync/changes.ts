@@ -1,0 +1,24 @@
+import { sql } from 'kysely';
+import { FIRST_CURSOR, RESOURCE_NAMES, RuleError, toInstant, type Changes } from '../../../../domain';
+import type { Backend } from '../../config/backend';
+import { WORKSPACE_READER_PREFIX } from '../scope';
+
+const NOTHING_STORED = Object.fromEntries(RESOURCE_NAMES.map((name) => [name, FIRST_CURSOR])) as Changes['cursors'];
+
+/** Every phone asks this all day, so one query both reads the cursors and checks that the sign-in still holds. */
+export async function readChanges({ db, now }: Backend, sessionId: string): Promise<Changes> {
+  const rows = await db
+    .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.id', 'sessions.user_id')
+    .innerJoin('cursors', (join) =>
+      join.on(sql<boolean>`reader in (accounts.id, ${sql.lit(WORKSPACE_READER_PREFIX)} || accounts.workspace_id)`),
+    )
+    .select(['resource', 'stored_at'])
+    .where('sessions.id', '=', sessionId)
+    .execute();
+  // A user always has a cursor for their own record, so no row means no session.
+  if (rows.length === 0) throw new RuleError('unauthorized');
+  const cursors = { ...NOTHING_STORED };
+  for (const { resource, stored_at } of rows) cursors[resource] = toInstant(stored_at);
+  return { cursors, serverTime: toInstant(now()) };
+}
