@@ -7,6 +7,7 @@ export const receiptFaults: FaultTexts<typeof english> = {
   receipt_uploading: 'Dieser Beleg wird gerade hochgeladen und lässt sich jetzt nicht ändern.',
   date_unreadable: 'Das ist kein Datum. Schreiben Sie es wie {{example}}.',
   image_refused_size: 'Der Server nimmt ein Bild dieser Größe nicht an.',
+  receipt_not_waiting: 'Dieser Beleg wartet nicht auf den Abschluss.',
   image_too_large: 'Ein Bild darf höchstens 20 MB und 50 Megapixel haben.',
   not_an_image: 'Diese Datei ist kein lesbares Bild.',
 };
