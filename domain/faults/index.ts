@@ -3,6 +3,7 @@ import { deviceFaults } from './device';
 import { generalFaults } from './general';
 import { moneyFaults } from './money';
 import { receiptFaults } from './receipts';
+import { shortcutFaults } from './shortcuts';
 import { timeFaults } from './time';
 
 /** Each refusal's HTTP status and English text. The app translates by code. */
@@ -10,6 +11,7 @@ export const FAULTS = {
   ...generalFaults,
   ...deviceFaults,
   ...timeFaults,
+  ...shortcutFaults,
   ...absenceFaults,
   ...receiptFaults,
   ...moneyFaults,
