@@ -57,7 +57,9 @@ const config: ExpoConfig = {
       },
     ],
     'expo-localization',
+    'expo-background-task',
     './plugins/withStorageSize.js',
+    './plugins/withNfcLinks.js',
   ],
 };
 
