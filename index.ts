@@ -2,5 +2,6 @@
 import 'intl-pluralrules';
 import { registerRootComponent } from 'expo';
 import { App } from './app/App';
+import './app/services/backgroundPull';
 
 registerRootComponent(App);

@@ -4,7 +4,7 @@ const phone = (platform) => ({
   testMatch: ['**/*.test.tsx'],
   runtime: '<rootDir>/e2e/phone/support/runtime.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/e2e/phone/support/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/e2e/phone/support/setup.ts', '<rootDir>/e2e/phone/support/system.ts'],
   moduleNameMapper: {
     // Jest has no XMLHttpRequest that reaches a server.
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',

@@ -6,6 +6,7 @@ export { DateField } from './dates/DateField';
 export { EmptyState, Loading } from './EmptyState';
 export { Field } from './Field';
 export { Icon, IconCircle } from './Icon';
+export { ListPicker } from './ListPicker';
 export { Logo } from './Logo';
 export { ProgressBar } from './ProgressBar';
 export { Row, RowGroup, SwitchRow } from './Rows';

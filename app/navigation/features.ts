@@ -1,5 +1,8 @@
+import { inbox } from '../screens/inbox/routes';
 import { more } from '../screens/more/routes';
+import { settings } from '../screens/settings/routes';
+import { shortcuts } from '../screens/shortcuts/routes';
 import { sync } from '../screens/sync/routes';
 import type { Feature } from './feature';
 
-export const FEATURES: readonly Feature[] = [more, sync];
+export const FEATURES: readonly Feature[] = [inbox, shortcuts, settings, more, sync];

@@ -14,6 +14,8 @@ export const common: Translation<typeof english> = {
   discard: 'Verwerfen',
   done: 'Fertig',
   loading: 'Wird geladen',
+  nothingFound: 'Nichts gefunden.',
+  search: 'Suche',
   notNow: 'Nicht jetzt',
   retry: 'Erneut versuchen',
   save: 'Speichern',

@@ -1,4 +1,39 @@
 import type { inbox as english } from '../en/inbox';
 import type { Translation } from '../translation';
 
-export const inbox: Translation<typeof english> = {};
+export const inbox: Translation<typeof english> = {
+  title: 'Eingang',
+  messages: 'Nachrichten',
+  todos: 'To-dos',
+  empty: 'Der Eingang ist leer.',
+  emptyHint: 'Tippen Sie auf „Neue Nachricht“, um jemandem zu schreiben.',
+  notificationOffer: 'Erhalten Sie eine Mitteilung, wenn Ihnen jemand schreibt.',
+  unread: 'Neu',
+  you: 'Sie',
+  fromYou: 'Sie: {{text}}',
+  unknownColleague: 'Ehemaliges Teammitglied',
+  messageTo: 'Nachricht an {{name}}',
+  messageFrom: 'Nachricht von {{name}}',
+  threadMissing: 'Diese Nachrichten sind nicht auf diesem Gerät.',
+  newMessage: 'Neue Nachricht',
+  to: 'An',
+  chooseColleague: 'Person wählen',
+  message: 'Nachricht',
+  reply: 'Antwort',
+  send: 'Senden',
+  todo: {
+    one: 'To-do',
+    new: 'Neues To-do',
+    add: 'To-do hinzufügen',
+    emptyHint: 'Tippen Sie auf „To-do hinzufügen“, um etwas zu notieren.',
+    missing: 'Dieses To-do gibt es nicht mehr.',
+    showCompleted: 'Erledigte anzeigen',
+    ticked: 'To-do erledigt.',
+    title: 'Titel',
+    dueDate: 'Fällig am',
+    note: 'Notiz (optional)',
+    due: 'Fällig am {{date}}',
+    overdue: 'Überfällig: {{date}}',
+    completed: 'Erledigt am {{date}}',
+  },
+};

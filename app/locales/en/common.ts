@@ -11,6 +11,8 @@ export const common = {
   discard: 'Discard',
   done: 'Done',
   loading: 'Loading',
+  nothingFound: 'Nothing found.',
+  search: 'Search',
   notNow: 'Not now',
   retry: 'Try again',
   save: 'Save',

@@ -1,1 +1,37 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  account: 'Account',
+  display: 'Display',
+  language: 'Language',
+  theme: 'Theme',
+  system: 'System',
+  light: 'Light',
+  dark: 'Dark',
+  profile: {
+    title: 'Profile',
+    name: 'Name',
+    nameHint: 'Your colleagues and the office see this name.',
+    setByOffice: 'Set by your office',
+    summary: 'Language {{locale}} · shortcut key ending in {{keyEnd}}',
+  },
+  password: {
+    title: 'Change password',
+    current: 'Current password',
+    new: 'New password',
+    hint: 'At least {{min}} characters.',
+    show: 'Show passwords',
+    done: 'Your password has been changed.',
+  },
+  push: {
+    group: 'Notifications',
+    title: 'Push for new messages',
+    on: 'While the app is closed, they can come late.',
+    off: 'Notifications off',
+    allow: 'Allow notifications',
+    allowInSystem: 'Allow them in the system settings',
+    allowInBrowser: 'Allow them in your browser’s site settings',
+    test: 'Send a test notification',
+    testTitle: 'Test notification',
+    testBody: 'Notifications work on this device.',
+  },
+} as const;

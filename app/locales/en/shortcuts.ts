@@ -1,1 +1,57 @@
-export const shortcuts = {} as const;
+export const shortcuts = {
+  title: 'Shortcuts',
+  intro:
+    'Each action is a link that an automation or an NFC tag can open, also offline. Test really runs it, and you can undo that.',
+  notificationOffer: 'Get a notification that confirms each shortcut.',
+  actions: {
+    'toggle-clock': 'Toggle clock',
+    'clock-in': 'Clock in',
+    'clock-out': 'Clock out',
+    'start-timer': 'Start timer for a project',
+    'stop-timer': 'Stop timer',
+  },
+  startTimerFor: 'Start timer for {{project}}',
+  project: 'Project',
+  chooseProject: 'Choose a project',
+  taskHint: 'The timer takes the task that you last used there.',
+  copy: 'Copy link',
+  test: 'Test',
+  ask: { message: 'A link without your key asks to do this. Run it only if you meant to.', run: 'Run' },
+  done: {
+    clockedIn: 'Clocked in at {{time}}.',
+    clockedOut: 'Clocked out at {{time}}.',
+    tooShort: 'Clocked out in the same minute, so nothing was recorded.',
+    timerStarted: 'Timer started: {{work}}',
+    timerStopped: 'Timer stopped after {{duration}}.',
+    checkEnd: 'Stopped. Check on Today when it really ended.',
+  },
+  guide: {
+    title: 'Clock in with an NFC tag',
+    ios: {
+      first: 'Copy the link of Toggle clock above.',
+      second: 'In Apple’s Shortcuts app, open Automation, tap + and choose NFC.',
+      third: 'Tap Scan, hold the top of the iPhone to the tag, and name it. Choose Run Immediately, then Next.',
+      fourth: 'Create a new shortcut, add the action Open URLs, paste the link and tap Done.',
+      fifth: 'Unlock the iPhone and hold it to the tag to clock in, and again to clock out.',
+      note: 'It needs an iPhone XS or later. Nothing is written to the tag, so colleagues can share it. Phones cannot read 125 kHz RFID badges.',
+    },
+    android: {
+      first: 'Copy the link of Toggle clock above.',
+      second: 'Switch on NFC in the system settings, and install an app that writes NFC tags.',
+      third: 'In that app, add a record of the type URL or URI, and paste the link.',
+      fourth: 'Tap Write and hold the back of the phone to a blank tag.',
+      fifth: 'Unlock the phone and hold it to the tag to clock in, and again to clock out.',
+      note: 'Anyone can read a tag. For a shared one, cut the link off before “?key=”; it then asks for one tap. Phones cannot read 125 kHz RFID badges.',
+    },
+  },
+  key: {
+    title: 'Your key',
+    explanation:
+      'Copied links carry your personal key, so they run at once. Any other link asks first. Reset the key if someone else has one of your links.',
+    reset: 'Reset key',
+    question: 'Reset your key?',
+    effect: 'Your existing links and tags will ask before they run, until you replace them.',
+    confirm: 'Reset',
+    done: 'You have a new key. Copy your links again.',
+  },
+} as const;
