@@ -50,6 +50,7 @@ describe('parseAmount', () => {
     ['2', 'KWD', '2.000'],
     ['$5', 'CAD', '5.00'],
     ['Fr.50', 'CHF', '50.00'],
+    ['2,50', '', '2.50'],
   ])('gives %s the digits of %s', (text, currency, amount) => {
     expect(parseAmount(text, { locale: 'de-DE', currency })).toBe(amount);
   });

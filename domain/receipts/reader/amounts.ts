@@ -48,7 +48,7 @@ const moneyText = (text: string): string =>
     .replace(/\b(\d+)(?:(€)|')(\d\d)(?![\d.,])/g, '$1,$3$2')
     .replace(NOT_MONEY, '#');
 
-export const printsDecimals = (text: string): boolean => /\d ?[.,] ?\d\d(?!\d)/.test(moneyText(text));
+export const printsDecimals = (row: string): boolean => /\d ?[.,] ?\d\d(?!\d)/.test(moneyText(row));
 
 /** A number without decimals is money where a sign or the currency says so, and may else have lost its point. */
 function readWhole(number: string, plain: number, isSigned: boolean, { digits, hasDecimals }: NumberStyle): Reading[] {
@@ -78,7 +78,8 @@ function read(number: string, isSigned: boolean, style: NumberStyle): Reading[] 
   if (number.endsWith('-')) return [[plain * unit, 'clear']];
   if (decimals === 0 || (decimals === 3 && style.digits < 3)) return readWhole(number, plain, isSigned, style);
   const value = (plain * unit) / 10 ** decimals;
-  return Number.isInteger(value) ? [[value, decimals === 1 ? 'mended' : 'clear']] : [];
+  const isFlawed = decimals === 1 || /([.,])\d{3}\1\d\d$/.test(number);
+  return Number.isInteger(value) ? [[value, isFlawed ? 'mended' : 'clear']] : [];
 }
 
 /** A space inside digits can part thousands (`1 234,50`), be a flaw (`2 3.40`, `23 40`) or follow a count. */

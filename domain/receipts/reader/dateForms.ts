@@ -49,7 +49,8 @@ const START = String.raw`(?:(?<!\d|\d[./-])|(?<=:\d\d-?))`;
 /** A number ends where its digits do, or where a clock time follows without a space. */
 const END = String.raw`(?=\d\d?:\d\d|(?!\d))`;
 const FULL_YEAR = String.raw`((?:19|20)\d\d)`;
-const YEAR = String.raw`((?:19|20)\d\d|\d\d(?![:.,]\d\d\b))${END}`;
+/** In `04.03.2009:15` the year is 20 and the rest a time. */
+const YEAR = String.raw`((?!(?:19|20)(?:[01]\d|2[0-3]):\d\d)(?:19|20)\d\d|\d\d(?![:.,]\d\d\b))${END}`;
 const DAY = String.raw`(\d\d?)(?:st|nd|rd|th|er)?`;
 const NAME = '([a-z0][a-z]{2,13})';
 const GAP = String.raw`[ .,'"/-]{0,3}`;

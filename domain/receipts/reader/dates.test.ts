@@ -41,8 +41,9 @@ describe('forms of 4 March 2027, on a phone set to US English', () => {
     ['3 dic 2026', '2026-12-03'],
     ['9 gennaio 2027', '2027-01-09'],
     ['2 mei 2026', '2026-05-02'],
+    ['04.03.2009:15', '2020-03-04'],
     ['7 0ct 2026', '2026-10-07'],
-  ])('reads the month in %s', (text, date) => expect(read(text).date).toBe(date));
+  ])('reads %s', (text, date) => expect(read(text).date).toBe(date));
 });
 
 describe('day and month', () => {

@@ -19,6 +19,7 @@ interface ReadRow extends Terms<AmountLabel> {
 }
 
 const AFTER_PRICE = /(?<=[.,]\d\d(?: ?(?:€|EUR|CHF))?)(?! ?(?:€|EUR|CHF))(?=[ (,]*[A-Za-z]{3})/;
+const MAX_PARTS = 4;
 const MAX_LABEL_EXTRAS = 6;
 /** How many rows of greeting can stand between a column of labels and the column of their values. */
 const MAX_GAP = 6;
@@ -69,12 +70,15 @@ function setSuggestionsAside(rows: ReadRow[]): void {
 function toEntry({ role, figures, isMisread, unknownLetters }: ReadRow): Entry[] {
   const lastOf = (form: Figure['form']): Figure | undefined => figures.filter((figure) => figure.form === form).pop();
   const own = lastOf('clear') ?? lastOf('mended') ?? (isTotal(role) ? lastOf('possible') : undefined);
-  return own ? [{ ...own, role, figures, isDoubtful: isMisread || unknownLetters > MAX_LABEL_EXTRAS }] : [];
+  if (!own) return [];
+  const { value, form, isNegative, currencies } = own;
+  const isDoubtful = isMisread || unknownLetters > MAX_LABEL_EXTRAS;
+  return [{ value, form, isNegative, currencies, role, figures, isDoubtful }];
 }
 
 function readRow(text: string, style: NumberStyle): ReadRow {
-  const terms = findAmountLabels(text);
-  return { ...terms, role: roleOf(terms.tags), figures: findFigures(text, style) };
+  const { tags, unknownLetters, isMisread } = findAmountLabels(text);
+  return { tags, unknownLetters, isMisread, role: roleOf(tags), figures: findFigures(text, style) };
 }
 
 /** A row such as "Cash 50.00 Change 26.60" is two rows. */
@@ -82,7 +86,9 @@ function readParts(text: string, style: NumberStyle): ReadRow[] {
   const whole = readRow(text, style);
   const isTipOffer = whole.role === 'tip' && text.includes('%');
   if (whole.tags.length < 2 || whole.figures.length < 2 || isTipOffer) return [whole];
-  const parts = text.split(AFTER_PRICE).map((part) => readRow(part, style));
+  const texts = text.split(AFTER_PRICE);
+  if (texts.length > MAX_PARTS) return [whole];
+  const parts = texts.map((part) => readRow(part, style));
   return parts.every((part) => part.role !== 'item' && !lacksValue(part)) ? parts : [whole];
 }
 

@@ -44,7 +44,8 @@ export function scoreLabels(entries: readonly Entry[], currency: string | null):
   const mentions = new Map<number, Map<string, number>>();
   entries.forEach((entry, index) => {
     for (const figure of entry.figures) {
-      const points = (LABEL_POINTS[entry.role] ?? 0) * trustIn(entry, figure, currency);
+      const label = LABEL_POINTS[entry.role];
+      const points = label ? label * trustIn(entry, figure, currency) : 0;
       if (figure.value === 0 || (points === 0 && figure.form === 'possible')) continue;
       const ofValue = mentions.get(figure.value) ?? new Map<string, number>();
       // A product with a label in its name, bought twice, is no better a total.

@@ -20,9 +20,7 @@ interface Spelling {
 
 /** A shorter term must be a word of its own or touch other terms; a longer one may hide in a compound. */
 const COMPOUND_LENGTH = 5;
-const KEY_LENGTH = 2;
 const MAX_TOUCHING = 2;
-const MAX_WORD_LENGTH = 16;
 
 export const withoutAccents = (text: string): string =>
   /[^\n -~]/.test(text)
@@ -51,13 +49,18 @@ function spell(text: string): Spelling {
   return spelling;
 }
 
-/** The word, and the word with each letter in turn replaced. In till fonts m, n and h look alike throughout. */
-function variants(word: string, replacement: string): string[] {
-  const plain = word.replace(/[mh]/g, 'n');
-  const found = [plain];
-  for (let at = 0; at < plain.length; at++) found.push(plain.slice(0, at) + replacement + plain.slice(at + 1));
-  return found;
+/** In till fonts m, n and h look alike, often several times in one word. */
+const withPlainStrokes = (word: string): string => word.replace(/[mh]/g, 'n');
+
+/** Whether the word is the term with at most one letter wrong or missing. */
+function isNearly(word: string, term: string): boolean {
+  let at = 0;
+  while (at < word.length && word[at] === term[at]) at++;
+  return term.slice(at + 1) === word.slice(term.length === word.length ? at + 1 : at);
 }
+
+/** Terms are looked up by their first two letters. */
+const keyAt = (letters: string, at: number): number => letters.charCodeAt(at) * 128 + letters.charCodeAt(at + 1);
 
 function isWithinWord(text: Spelling, start: number, end: number): boolean {
   for (let at = start + 1; at < end; at++) if (text.wordAt.has(at)) return false;
@@ -69,17 +72,20 @@ function isWithinWord(text: Spelling, start: number, end: number): boolean {
  * and `T0TAL` are found, and prefers the longest term. A term that ends in ~ may have one letter wrong or missing.
  */
 export function createLexicon<Tag extends string>(vocabulary: Record<Tag, string>): (text: string) => Terms<Tag> {
-  const byStart = new Map<string, Term<Tag>[]>();
-  const nearMisses = new Map<string, Tag>();
+  const byStart = new Map<number, Term<Tag>[]>();
+  /** By the length of the words that can be their misreadings. */
+  const forgiving: Term<Tag>[][] = [];
   // Filled on first use, so that the app's start does not pay for it.
   function fill(): void {
     for (const tag of Object.keys(vocabulary) as Tag[]) {
       for (const phrase of vocabulary[tag].split(',')) {
         const { letters } = spell(phrase);
-        const key = letters.slice(0, KEY_LENGTH);
+        const key = keyAt(letters, 0);
         byStart.set(key, [...(byStart.get(key) ?? []), { letters, tag }]);
         if (!phrase.endsWith('~')) continue;
-        for (const miss of [...variants(letters, ''), ...variants(letters, '?')]) nearMisses.set(miss, tag);
+        for (const length of [letters.length, letters.length - 1]) {
+          (forgiving[length] ??= []).push({ letters: withPlainStrokes(letters), tag });
+        }
       }
     }
     for (const terms of byStart.values()) terms.sort((a, b) => b.letters.length - a.letters.length);
@@ -87,8 +93,11 @@ export function createLexicon<Tag extends string>(vocabulary: Record<Tag, string
 
   /** `isFree` says that a word begins at `start`, or another term ends there. */
   function termAt(text: Spelling, start: number, isFree: boolean, touching = 0): Term<Tag> | undefined {
+    const terms = byStart.get(keyAt(text.letters, start));
+    if (!terms) return undefined;
     let inCompound: Term<Tag> | undefined;
-    for (const term of byStart.get(text.letters.slice(start, start + KEY_LENGTH)) ?? []) {
+    for (const term of terms) {
+      if (!isFree && term.letters.length < COMPOUND_LENGTH) break;
       if (!text.letters.startsWith(term.letters, start)) continue;
       const end = start + term.letters.length;
       // A term that ends cleanly beats a longer one that does not: "total|savings", not "totals|avings".
@@ -100,8 +109,10 @@ export function createLexicon<Tag extends string>(vocabulary: Record<Tag, string
   }
 
   function nearMiss(word = ''): Term<Tag> | undefined {
-    if (word.length < COMPOUND_LENGTH - 1 || word.length > MAX_WORD_LENGTH) return undefined;
-    const tag = nearMisses.get(variants(word, '?').find((variant) => nearMisses.has(variant)) ?? '');
+    const terms = forgiving[word.length];
+    if (!terms) return undefined;
+    const plain = withPlainStrokes(word);
+    const tag = terms.find(({ letters }) => isNearly(plain, letters))?.tag;
     return tag && { letters: word, tag };
   }
 

@@ -15,8 +15,8 @@ export interface Row {
 type Cell = Box & { text: string };
 
 /** Past these, a text is no receipt. Its head and foot are read, since that is where the fields stand. */
-const MAX_LINES = 800;
-const MAX_LINE_LENGTH = 160;
+const MAX_LINES = 600;
+const MAX_LINE_LENGTH = 120;
 /** How many cells further down a cell's neighbour in its row can come. */
 const ROW_WINDOW = 8;
 
@@ -29,7 +29,7 @@ function tidy(text: string): string {
   return kept
     .replace(/[’‘`´]/g, "'")
     .normalize('NFKC')
-    .slice(0, 2 * MAX_LINE_LENGTH)
+    .slice(0, MAX_LINE_LENGTH + 20)
     .replace(/[−–—]/g, '-')
     .replace(/[\s\0-\x1f\u200b-\u200f\u202a-\u202e]+/g, ' ')
     .trim();
@@ -58,11 +58,13 @@ function turnUpright(cells: Cell[]): Cell[] {
 }
 
 function level(cells: Cell[], slope: number): Cell[] {
-  return cells.map((cell) => ({
-    ...cell,
-    y: cell.y - slope * cell.x,
+  return cells.map(({ text, x, y, width, height }) => ({
+    text,
+    x,
+    y: y - slope * x,
+    width,
     // An upright frame around tilted text is higher than the text.
-    height: Math.max(cell.height - Math.abs(slope) * cell.width, cell.height / 3),
+    height: Math.max(height - Math.abs(slope) * width, height / 3),
   }));
 }
 

@@ -40,7 +40,7 @@ function readBill(lines: readonly RecognizedLine[], locale: string): Bill {
   const rows: Row[] = layouts.next().value;
   const text = rows.map((row) => row.text).join('\n');
   const country = findCountry(text, locale);
-  const hasDecimals = printsDecimals(text);
+  const hasDecimals = rows.some((row) => printsDecimals(row.text));
   const currency = findCurrency(text, country, locale, hasDecimals);
   const style = { digits: currency ? currencyDigits(currency) : 2, hasDecimals };
   const rank = (layout: Row[]): RankedAmounts => rankAmounts(readEntries(layout, style), currency);

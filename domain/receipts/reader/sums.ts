@@ -93,6 +93,9 @@ export function findSteps(entries: readonly Entry[]): Step[] {
         const isPaid = isPayment(entry.role) || isTotal(entry.role) || entry.role === 'amount';
         steps.push({ from, to, isAdjusted: isPaid && reachable.get(to) === true });
       }
+      // Some tills print the rounded sum, not the difference.
+      if (entry.role === 'rounding' && to !== from && Math.abs(to - from) * 10 < from)
+        steps.push({ from, to, isAdjusted: true });
       if (reachable.size > MAX_PARTIAL_SUMS) continue;
       const isAdjustment = ['tip', 'discount', 'rounding'].includes(entry.role);
       for (const [sum, isAdjusted] of [...reachable]) {

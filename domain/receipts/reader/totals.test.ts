@@ -20,6 +20,8 @@ describe('the amount among its neighbours', () => {
     ['a total before tax', 'Total 100.00|VAT 20% 20.00|Total 120.00', '120.00'],
     ['rounding down', 'TOTAL 12.47|ROUNDING -0.02|CASH 12.45', '12.45'],
     ['rounding up with change', 'Totaal 9,98|Afronding 0,02|Te betalen 10,00|Contant 20,00|Terug 10,00', '10.00'],
+    ['a rounded sum', 'TOTAL 12.47|ROUNDED 12.45', '12.45'],
+    ['a price before the sale', 'Original total 80.00|Total 60.00', '60.00'],
     ['a discount', 'Total 80.00|Discount 60.00|Total 20.00', '20.00'],
     ['a tip', 'Amount 40.00|Tip 8.00|Total 48.00', '48.00'],
     ['a tip paid by card', 'Summe 36,50|Trinkgeld 3,50|Kartenzahlung 40,00', '40.00'],

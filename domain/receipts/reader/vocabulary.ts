@@ -46,7 +46,7 @@ const AMOUNT_LABELS = {
   suggested: `suggested~, suggestion, tip guide, gratuity guide, quick guide, for your convenience, suggere, sugerida`,
   /** Figures that are not part of the bill. */
   aside: `saved, saving, savings, save, points, remaining, available, new balance, card balance,
-    previous, limit, win, per person, per guest, each, litres, liters, gallons, exchange, gespart, sparen, ersparnis, punkte, guthaben,
+    previous, original, regular price, list price, uvp, statt, limit, win, per person, per guest, each, litres, liters, gallons, exchange, gespart, sparen, ersparnis, punkte, guthaben,
     kurs, pro person, liter, economie, economies, economise, avantage, cagnotte, solde, capital, taux de change, par personne, ahorro,
     ahorrado, puntos, por persona, risparmio, risparmiato, punti, cap soc, voordeel, bespaard, punten, tegoed`,
   /** Words that say nothing, and words that only look like a label. */
