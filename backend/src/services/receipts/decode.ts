@@ -1,4 +1,4 @@
-import { readFile, stat } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import type { Metadata, Sharp } from 'sharp';
 import { LIMITS, RuleError } from '../../../../domain';
 import { oneAtATime } from '../oneAtATime';
@@ -27,13 +27,16 @@ async function open(input: string | Buffer): Promise<Sharp> {
 const isPlainJpeg = ({ format, exif, xmp, iptc, comments, space }: Metadata): boolean =>
   format === 'jpeg' && space !== 'cmyk' && !exif && !xmp && !iptc && !comments;
 
-async function fullImage(path: string): Promise<Buffer> {
-  const image = await open(path);
+async function fullImage(source: string | Buffer): Promise<Buffer> {
+  const image = await open(source);
   const metadata = await image.metadata();
   const { width, height } = metadata.autoOrient;
   if (width * height > LIMITS.imagePixels) throw new RuleError('image_too_large', 'image');
   const scale = Math.min(1, Math.sqrt(STORED_PIXELS / (width * height)), JPEG_LONGEST_SIDE / Math.max(width, height));
-  if (scale === 1 && isPlainJpeg(metadata) && (await stat(path)).size <= KEPT_AS_SENT_BYTES) return readFile(path);
+  if (scale === 1 && isPlainJpeg(metadata)) {
+    const asSent = Buffer.isBuffer(source) ? source : await readFile(source);
+    if (asSent.length <= KEPT_AS_SENT_BYTES) return asSent;
+  }
   return image
     .resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: 'fill' })
     .flatten({ background: 'white' })
@@ -45,12 +48,12 @@ async function fullImage(path: string): Promise<Buffer> {
 const inTurn = oneAtATime();
 
 /** An upright JPEG without location data, and its thumbnail. Making the thumbnail proves that it decodes. */
-export function decodeReceiptImage(path: string): Promise<ReceiptImages> {
+export function decodeReceiptImage(source: string | Buffer): Promise<ReceiptImages> {
   return inTurn(async () => {
     // A missing image library is the server's fault, and must not be blamed on the upload.
     await import('sharp');
     try {
-      const full = await fullImage(path);
+      const full = await fullImage(source);
       const fit = { fit: 'inside', withoutEnlargement: true } as const;
       return {
         full,
