@@ -21,11 +21,13 @@ export interface NumberStyle {
 type Reading = [value: number, form: Figure['form']];
 
 const MAX_VALUE = 1e11;
+const MAX_FIGURES = 6;
 const LOOKALIKES: Record<string, string> = { O: '0', o: '0', D: '0', Q: '0', I: '1', l: '1', L: '1', S: '5', B: '8' };
 const PRICE_WITH_LETTERS = /(?:\d|\b[OIlSB])[\dOoIlSB]{0,6}[.,][\dOoDQIlSB]{2}(?![a-zA-Z\d]{2})/g;
 /** Dates, clock times, rates, weights and the like. */
 const NOT_MONEY =
   /(?<!\d)(?:\d{1,4}([./-])\d\d?\1\d{2,4}(?:\1\d+)*|\d\d?:\d\d:\d\d|\d+(?:[.,] ?\d+)? ?(?:%|(?:kg|km|ltr?|ml|cl|uhr|am|pm)\b))/gi;
+/** Digits with their groups and decimals, with a stray space or not: `1'234.50`, `23, 40`, `23.4 0`, `.99`, `12,-`. */
 const NUMBER =
   /(?:\d+|(?<![\da-zA-Z.,])(?=[.,]\d\d))(?:'\d{3}| ?[.,] ?\d{2,3}(?!\d))*(?:[.,]\d(?: \d(?![\d.,]))?(?!\d)|[.,] ?-{1,2})?/g;
 const SIGN_BEFORE = /([A-Z]{0,2}[$€£¥₹₩₺₪฿]|(?<![a-z])(?:(?:s?fr|rs|rp|kr)\.|[a-z]{2,5}))[ :]*-? ?$/i;
@@ -91,6 +93,7 @@ function readAcrossSpace(number: string, before: string, isSigned: boolean, styl
   if (style.digits === 2 && /^\d\d$/.test(number)) return [[value, 'possible']];
   const followsSign = currenciesOfSign(SIGN_BEFORE.exec(before.slice(0, -head.length))?.[1]).length > 0;
   const joined = read(head + number, isSigned || followsSign, style).slice(0, 1);
+  // Countries that part thousands by a space write a decimal comma.
   const isJoined = followsSign || /^\d{3}(?![\d.])|^0\d/.test(number);
   const [likely, unlikely] = isJoined ? [joined, plain] : [plain, joined];
   return [...unlikely.map(([other]): Reading => [other, 'possible']), ...likely];
@@ -100,7 +103,7 @@ function readAcrossSpace(number: string, before: string, isSigned: boolean, styl
 export function findFigures(row: string, style: NumberStyle): Figure[] {
   if (!/\d/.test(row)) return [];
   const text = moneyText(row);
-  const numbers = [...text.matchAll(NUMBER)].slice(-6);
+  const numbers = [...text.matchAll(NUMBER)].slice(-MAX_FIGURES);
   // Beside a price, a whole number is a count or a code.
   const prices = numbers.filter(([number]) => /[.,] ?(?:\d\d|-+)$/.test(number));
   return (prices.length > 0 ? prices : numbers).flatMap(({ 0: number, index }) => {

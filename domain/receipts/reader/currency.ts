@@ -4,7 +4,7 @@ import { isSum, roleOf } from './roles';
 import { findAmountLabels } from './vocabulary';
 
 const SYMBOL = String.raw`(?:\b(?:US|CA|AU?|NZ|S|HK|NT|R))?[$€£¥円₹₩₺₪฿]`;
-const COMMON_CODE = String.raw`(?:EURO?S?|CHF|USD|GBP|\b[Ee]uros?)(?![A-Za-z])`;
+const COMMON_CODE = String.raw`(?:(?<![A-Z])EURO?S?|CHF|USD|GBP|\b[Ee]uros?)(?![A-Za-z])`;
 const CODE = String.raw`(?<![A-Za-z])(?:[A-Z]{3}|S?Fr\.|RM|Rs|Rp|[Kk]r|z[łl]|K[čc]|Ft)(?![A-Za-zÀ-ž])`;
 const SIGN = new RegExp(`(${SYMBOL})|(${COMMON_CODE})|${CODE}`, 'g');
 const PRICE = String.raw`(?:\d[.,] ?(?:\d\d|-)|\d[., ]\d{3})`;

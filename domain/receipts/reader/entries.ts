@@ -18,6 +18,7 @@ interface ReadRow extends Terms<AmountLabel> {
   figures: Figure[];
 }
 
+/** The place between a price, with its currency, and the next label. */
 const AFTER_PRICE = /(?<=[.,]\d\d(?: ?(?:€|EUR|CHF))?)(?! ?(?:€|EUR|CHF))(?=[ (,]*[A-Za-z]{3})/;
 const MAX_PARTS = 4;
 const MAX_LABEL_EXTRAS = 6;
