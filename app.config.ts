@@ -28,6 +28,7 @@ const config: ExpoConfig = {
     package: APP_ID,
     // A restored backup would replay an old sync queue.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

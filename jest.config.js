@@ -1,4 +1,5 @@
 const phone = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/e2e/phone'],
   testMatch: ['**/*.test.tsx'],

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../components';
@@ -63,9 +64,18 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   );
 }
 
+/** A browser keeps the other tabs under the current one, where its keyboard would still reach them. */
+function Scene({ children }: { children: ReactNode }): ReactElement {
+  return <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:invisible'}>{children}</View>;
+}
+
 export function Tabs(): ReactElement {
   return (
-    <Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ name, component }) => (
         <Screen key={name} name={name} component={component} />
       ))}

@@ -31,7 +31,7 @@ export async function openDevice(company, options = {}) {
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   context.setDefaultTimeout(20_000);
-  if (company.hasOwnClock) await context.clock.install({ time: company.now() });
+  await context.clock.install({ time: company.now() });
 
   const errors = [];
   context.on('weberror', (event) => errors.push(event.error().stack));
