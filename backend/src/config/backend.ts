@@ -37,10 +37,10 @@ export async function openBackend(
   }
 }
 
-export async function withBackend(storage: Storage, use: (backend: Backend) => Promise<void>): Promise<void> {
+export async function withBackend(storage: Storage, work: (backend: Backend) => Promise<void>): Promise<void> {
   const backend = await openBackend(storage);
   try {
-    await use(backend);
+    await work(backend);
   } finally {
     await backend.db.destroy();
   }

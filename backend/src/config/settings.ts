@@ -23,7 +23,8 @@ export function storageFor(dataDir: string, ifMissing: 'create' | 'refuse'): Sto
 }
 
 export function networkSettings(): Pick<AppOptions, 'trustProxy' | 'corsOrigins'> {
-  const { TTH_TRUST_PROXY: proxies, TTH_CORS_ORIGINS: origins = '' } = process.env;
+  const proxies = process.env.TTH_TRUST_PROXY;
+  const origins = process.env.TTH_CORS_ORIGINS ?? '';
   return {
     trustProxy: proxies && /^\d+$/.test(proxies) ? Number(proxies) : proxies || undefined,
     corsOrigins: origins.split(/[\s,]+/).filter(Boolean),

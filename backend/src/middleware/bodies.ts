@@ -24,18 +24,18 @@ const FORM_OVERHEAD_BYTES = 64 * 1024;
 // Uploads wait on disk, so that many at once cost no memory.
 const parseUpload = promisify(
   multer({
-    storage: multer.diskStorage({ destination: (_request, _file, use) => use(null, tmpdir()) }),
+    storage: multer.diskStorage({ destination: (_request, _file, done) => done(null, tmpdir()) }),
     limits: { fileSize: LIMITS.imageBytes + 1, files: 1, fields: 10, fieldSize: 1024, parts: 12 },
   }).single('image'),
 );
 
 const NO_IMAGE = { reason: 'Expected a multipart form with one file in the field "image".' };
 
-/** Hands `use` the path of the form's `image`, and removes the file afterwards. */
+/** Hands `receive` the path of the form's `image`, and removes the file afterwards. */
 export async function withUploadedImage<T>(
   request: Request,
   response: Response,
-  use: (path: string) => Promise<T>,
+  receive: (path: string) => Promise<T>,
 ): Promise<T> {
   if (announcedBytes(request) > LIMITS.imageBytes + FORM_OVERHEAD_BYTES)
     throw new RuleError('image_too_large', 'image');
@@ -50,7 +50,7 @@ export async function withUploadedImage<T>(
   }
   if (!request.file) throw new RuleError('malformed', 'image', NO_IMAGE);
   try {
-    return await use(request.file.path);
+    return await receive(request.file.path);
   } finally {
     await rm(request.file.path, { force: true });
   }

@@ -38,7 +38,7 @@ export const accountRoutes: Route[] = [
     access: 'anyone',
     body: signOutSchema,
     reply: emptyShape,
-    async answer({ backend, request, body }) {
+    answer: async ({ backend, request, body }) => {
       const { refreshToken } = parseOrRefuse(signOutSchema, body);
       await closeSession(backend, readToken(backend, 'refresh', refreshToken)?.sid ?? sessionIdOf(backend, request));
       return {};
@@ -68,7 +68,7 @@ export const accountRoutes: Route[] = [
     access: 'user',
     body: passwordChangeSchema,
     reply: emptyShape,
-    async answer({ backend, request, body }, actor) {
+    answer: async ({ backend, request, body }, actor) => {
       await replaceOwnPassword(backend, actor, body, addressOf(request));
       return {};
     },

@@ -17,7 +17,7 @@ export const receiptRoutes: Route[] = [
     access: 'user',
     body: 'image',
     reply: RECORD_SHAPES.receipts,
-    async answer({ backend, request, response, id }, actor) {
+    answer: async ({ backend, request, response, id }, actor) => {
       const receipt = await receiptForUpload(backend.db, actor, id);
       return withUploadedImage(request, response, async (path) => {
         if (receipt.remoteImageKey !== null) return receipt;
