@@ -1,6 +1,6 @@
 import type { Instant, IsoDate } from '../dates';
 import type { EntryDraft } from '../records';
-import { checkDateInReach, checkEntry } from '../time/entries';
+import { checkDateInReach, checkEntry, roomFor } from '../time/entries';
 import { holdWithinDay, isRunning, stopTimer } from '../time/timer';
 import type { Admission, Verdict } from './versions';
 
@@ -72,8 +72,8 @@ export function admitEntry(write: EntryWrite): Admission<EntryDraft> | null {
   const { stored, verdict, neighbours, today } = write;
   if (!verdict.wins) return admitLateStop(write);
   if (stored && restartsEndedRun(write)) {
-    // The time stays on its day, where it is known to fit.
-    return { record: { ...withTimingOf(write.sent, stored), date: stored.date }, adjusted: true, alsoChanged: [] };
+    const record = withTimingOf(write.sent, stored);
+    return record.seconds <= roomFor(record, neighbours) ? { record, adjusted: true, alsoChanged: [] } : null;
   }
   const sent = withRunEnd(write);
   if (sent.deleted) return { record: { ...sent, startedAt: null }, adjusted: false, alsoChanged: [] };

@@ -3,6 +3,7 @@ import type { Stamps } from '../records';
 import type { WriteMeta } from './protocol';
 
 const ADJUSTED = '~';
+const MERGED = '+';
 
 const originOf = (version: string): string => (version.endsWith(ADJUSTED) ? version.slice(0, -1) : version);
 
@@ -37,10 +38,19 @@ export function judgeWrite(write: WriteMeta, stored: Stamps | undefined, now: nu
   };
 }
 
+/**
+ * The version that a write's record is stored under. One that was merged with someone else's edit is a state that
+ * the sender never saw, so the sender's next queued change must not count as following it.
+ */
+export function versionOfWrite(changeId: string, adjusted: boolean, verdict: Verdict): string {
+  if (!adjusted) return changeId;
+  return verdict.missedEdit ? changeId + MERGED : adjustedVersion(changeId);
+}
+
 /** What the server stores for a write, once the resource's rules have had their say. */
 export interface Admission<T> {
   record: T;
-  /** The record differs from what was sent, so it gets an `adjustedVersion`. */
+  /** The record differs from what was sent, which its version then says. */
   adjusted: boolean;
   /** Records that the write ended. Each keeps its `updatedAt` and gets an `adjustedVersion`. */
   alsoChanged: T[];
