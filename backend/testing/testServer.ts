@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { RequestListener } from 'node:http';
-import { createApp, type AppOptions } from '../src/app';
+import { createApp, type AppOptions } from '../src/createApp';
 import { openBackend, type Storage } from '../src/config/backend';
 import { listen } from '../src/listen';
 import { addPerson, preparePerson } from '../src/services/office/people';

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createApp } from '../app';
+import { createApp } from '../createApp';
 import { withBackend, type Backend } from '../config/backend';
 import { networkSettings, storageFor } from '../config/settings';
 import { DEMO_SIGN_INS, ensureDemo } from '../demo';

@@ -1,6 +1,6 @@
 import { existsSync, mkdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import type { AppOptions } from '../app';
+import type { AppOptions } from '../createApp';
 import type { Storage } from './backend';
 
 export const sqlitePathIn = (dataDir: string): string => join(resolve(dataDir), 'tth.sqlite');

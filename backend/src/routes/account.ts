@@ -4,8 +4,9 @@ import { addressOf, sessionIdOf } from '../middleware/access';
 import { closeSession, openSession, replaceOwnPassword } from '../services/auth/sessions';
 import { issueTokens, readToken, refreshTokens } from '../services/auth/tokens';
 import { getRecord } from '../services/records/find';
+import type { Actor } from '../services/scope';
 import { writeProfile } from '../services/users';
-import type { Route } from './route';
+import type { Call, Route } from './route';
 import { emptyShape, RECORD_SHAPES, signInShape, writeReplyShape } from './shapes';
 
 const refreshSchema = z.object({ refreshToken: z.string() });
@@ -38,7 +39,7 @@ export const accountRoutes: Route[] = [
     access: 'anyone',
     body: signOutSchema,
     reply: emptyShape,
-    answer: async ({ backend, request, body }) => {
+    answer: async ({ backend, request, body }: Call): Promise<object> => {
       const { refreshToken } = parseOrRefuse(signOutSchema, body);
       await closeSession(backend, readToken(backend, 'refresh', refreshToken)?.sid ?? sessionIdOf(backend, request));
       return {};
@@ -68,7 +69,7 @@ export const accountRoutes: Route[] = [
     access: 'user',
     body: passwordChangeSchema,
     reply: emptyShape,
-    answer: async ({ backend, request, body }, actor) => {
+    answer: async ({ backend, request, body }: Call, actor: Actor): Promise<object> => {
       await replaceOwnPassword(backend, actor, body, addressOf(request));
       return {};
     },

@@ -3,8 +3,8 @@ import { parseOrRefuse } from '../../../domain';
 import { withUploadedImage } from '../middleware/bodies';
 import { decodeReceiptImage } from '../services/receipts/decode';
 import { attachImage, readImage, receiptForUpload } from '../services/receipts/images';
-import { reachOf } from '../services/scope';
-import type { Route } from './route';
+import { reachOf, type Actor } from '../services/scope';
+import type { Call, Route } from './route';
 import { RECORD_SHAPES } from './shapes';
 
 const imageQuerySchema = z.object({ size: z.enum(['full', 'thumb']).default('full') });
@@ -17,7 +17,7 @@ export const receiptRoutes: Route[] = [
     access: 'user',
     body: 'image',
     reply: RECORD_SHAPES.receipts,
-    answer: async ({ backend, request, response, id }, actor) => {
+    answer: async ({ backend, request, response, id }: Call, actor: Actor): Promise<object> => {
       const receipt = await receiptForUpload(backend.db, actor, id);
       return withUploadedImage(request, response, async (path) => {
         if (receipt.remoteImageKey !== null) return receipt;
