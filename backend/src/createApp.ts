@@ -21,6 +21,10 @@ export interface AppOptions {
 const securityHeaders = helmet({
   contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] } },
   strictTransportSecurity: false,
+  // These guard only browsers and plug-ins that are long gone, and would go out with every idle sync.
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
 });
 
 export function createApp(backend: Backend, { webRoot, trustProxy, corsOrigins }: AppOptions = {}): Express {

@@ -5,12 +5,12 @@ import { beginSession } from '../src/services/auth/sessions';
 import { issueTokens } from '../src/services/auth/tokens';
 import { addPerson, preparePerson } from '../src/services/office/people';
 import { rowOf } from '../src/services/records/rows';
-import { storeRows } from '../src/services/records/save';
+import { storeRow } from '../src/services/records/save';
 
 const ROWS_PER_STATEMENT = 1_000;
 const ROWS_PER_WRITE = 20_000;
 
-/** Stores records as they are, without asking any rule. `drafts` may be a generator of millions. */
+/** Stores new records as they are, without asking any rule. `drafts` may be a generator of millions. */
 export async function seedRecords<R extends ResourceName>(
   backend: Backend,
   workspaceId: string,
@@ -21,14 +21,18 @@ export async function seedRecords<R extends ResourceName>(
   let next = source.next();
   while (!next.done) {
     await backend.write(async (tx) => {
+      const newest = new Map();
       for (let stored = 0; stored < ROWS_PER_WRITE && !next.done; stored += ROWS_PER_STATEMENT) {
         const rows = [];
         for (; rows.length < ROWS_PER_STATEMENT && !next.done; next = source.next()) {
           const stamps = { updatedAt: toInstant(tx.now), version: 'seeded', storedAt: toInstant(tx.nextStamp()) };
           rows.push(rowOf(workspaceId, resource, { ...next.value, ...stamps } as Records[R]));
         }
-        await storeRows(tx.db, rows);
+        await tx.db.insertInto('records').values(rows).execute();
+        for (const row of rows) newest.set(`${row.owner_id} ${row.recipient_id}`, row);
       }
+      // Storing each reader's newest row once more moves the cursors.
+      for (const row of [...newest.values()].sort((a, b) => a.stored_at - b.stored_at)) await storeRow(tx.db, row);
     });
   }
 }

@@ -68,7 +68,8 @@ export async function startTestServer({
 }: TestServerOptions = {}) {
   const database = storage ? { storage, drop: async () => {} } : await freshStorage();
   const backend = await openBackend(database.storage, { now, bcryptRounds: 4 });
-  const server = await listen(intercept(createApp(backend, options)), port, '127.0.0.1');
+  const app = createApp(backend, options);
+  const server = await listen(app, port, '127.0.0.1', intercept(app));
   const { url } = server;
   return {
     url,

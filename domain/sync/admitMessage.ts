@@ -1,3 +1,4 @@
+import type { Instant } from '../dates';
 import { RuleError } from '../faults';
 import type { Draft, Message } from '../records';
 import type { Admission, Verdict } from './versions';
@@ -7,15 +8,16 @@ export interface MessageWrite {
   stored: Draft<Message> | undefined;
   verdict: Verdict;
   writerId: string;
+  now: Instant;
 }
 
 const FIXED_ONCE_SENT = ['body', 'toUserId', 'threadId', 'deleted'] as const;
 
 /** What to store for a message, or null to keep what is stored. Once sent, only its recipient's `readAt` changes. */
-export function admitMessage({ sent, stored, verdict, writerId }: MessageWrite): Admission<Draft<Message>> | null {
+export function admitMessage({ sent, stored, verdict, writerId, now }: MessageWrite): Admission<Draft<Message>> | null {
   if (!stored) {
-    // The stamp is never from the future, so a wrong clock cannot keep a message at the top of an inbox.
-    const sentAt = sent.sentAt > verdict.updatedAt ? verdict.updatedAt : sent.sentAt;
+    // A clock that is ahead must not keep a message at the top of an inbox.
+    const sentAt = sent.sentAt > now ? now : sent.sentAt;
     const adjusted = sentAt !== sent.sentAt || sent.readAt !== null;
     return { record: { ...sent, sentAt, readAt: null }, adjusted, alsoChanged: [] };
   }

@@ -1,7 +1,7 @@
 import type { Kysely } from 'kysely';
-import type { ResourceName, User } from '../../../domain';
+import type { Instant, ResourceName, User } from '../../../domain';
 
-/** Both databases store a boolean as 0 or 1, and a moment as milliseconds since 1970. */
+/** Both databases store a boolean as 0 or 1. A moment that is a number counts milliseconds since 1970. */
 type Flag = 0 | 1;
 
 /** A synced record. `body` is its JSON as the API sends it; the other columns only serve look-ups. */
@@ -39,7 +39,7 @@ export interface Tables {
   failed_attempts: { account: string; address: string; at: number };
   records: RecordRow;
   /** The newest `stored_at` of each resource, for a user or for a whole workspace. */
-  cursors: { reader: string; resource: ResourceName; stored_at: number };
+  cursors: { reader: string; resource: ResourceName; cursor: Instant };
   seen_changes: {
     user_id: string;
     resource: ResourceName;

@@ -1,4 +1,5 @@
 import { CompiledQuery } from 'kysely';
+import { prepared } from './prepared';
 import type { Database } from './tables';
 
 /** What a write works with. No other write, in this process or another, runs meanwhile. */
@@ -25,13 +26,21 @@ const BEGIN_JOB = CompiledQuery.raw('savepoint job');
 const UNDO_JOB = CompiledQuery.raw('rollback to savepoint job');
 const END_JOB = CompiledQuery.raw('release savepoint job');
 
-async function runGroup(db: Database, group: Waiting[], clock: () => number): Promise<(() => void)[]> {
-  // The update takes the lock. As it is held until the commit, no reader can see a later stamp before an earlier one.
-  let { last_stamp: stamp } = await db
+// The update takes the lock. As it is held until the commit, no reader can see a later stamp before an earlier one.
+const lockStamps = prepared((db) =>
+  db
     .updateTable('server_state')
     .set((row) => ({ last_stamp: row.ref('last_stamp') }))
-    .returning('last_stamp')
-    .executeTakeFirstOrThrow();
+    .returning('last_stamp'),
+);
+const keepStamp = prepared((db, { stamp }: { stamp: number }) =>
+  db.updateTable('server_state').set({ last_stamp: stamp }),
+);
+
+async function runGroup(db: Database, group: Waiting[], clock: () => number): Promise<(() => void)[]> {
+  const [state] = await lockStamps(db, {});
+  if (!state) throw new Error('The table server_state has lost its row.');
+  let stamp = state.last_stamp;
   const now = clock();
   const tx: Tx = { db, now, nextStamp: () => (stamp = Math.max(now, stamp + 1)) };
   const announcements: (() => void)[] = [];
@@ -45,7 +54,7 @@ async function runGroup(db: Database, group: Waiting[], clock: () => number): Pr
     }
     await db.executeQuery(END_JOB);
   }
-  await db.updateTable('server_state').set({ last_stamp: stamp }).execute();
+  await keepStamp(db, { stamp });
   return announcements;
 }
 

@@ -72,7 +72,7 @@ async function createRecords({ schema }: Database): Promise<void> {
     .createTable('cursors')
     .addColumn('reader', 'text', required)
     .addColumn('resource', 'text', required)
-    .addColumn('stored_at', 'bigint', required)
+    .addColumn('cursor', 'text', required)
     .addPrimaryKeyConstraint('cursors_key', ['reader', 'resource'])
     .execute();
   await schema

@@ -1,6 +1,7 @@
 import { nanoid } from 'nanoid';
 import { DAY_MS, parseOrRefuse, passwordChangeSchema, RuleError, signInSchema } from '../../../../domain';
 import type { Backend } from '../../config/backend';
+import { prepared } from '../../config/prepared';
 import type { Database } from '../../config/tables';
 import type { Tx } from '../../config/writeQueue';
 import type { Actor } from '../scope';
@@ -43,15 +44,18 @@ export async function openSession(backend: Backend, credentials: unknown, addres
   });
 }
 
-/** Throws a 401 where the sign-in has ended. */
-export async function actorOf({ db, now }: Pick<Backend, 'db' | 'now'>, sessionId: string): Promise<Actor> {
-  const actor = await db
+const actorsOf = prepared((db, { sessionId, now }: { sessionId: string; now: number }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.id', 'sessions.user_id')
     .select(['workspace_id as workspaceId', 'user_id as userId', 'role', 'sessions.id as sessionId'])
     .where('sessions.id', '=', sessionId)
-    .where('expires_at', '>', now())
-    .executeTakeFirst();
+    .where('expires_at', '>', now),
+);
+
+/** Throws a 401 where the sign-in has ended. */
+export async function actorOf({ db, now }: Pick<Backend, 'db' | 'now'>, sessionId: string): Promise<Actor> {
+  const [actor] = await actorsOf(db, { sessionId, now: now() });
   if (!actor) throw new RuleError('unauthorized');
   return actor;
 }

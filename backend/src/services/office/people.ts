@@ -17,7 +17,7 @@ import type { Database } from '../../config/tables';
 import type { Tx } from '../../config/writeQueue';
 import { recountAbsencesOf } from '../absenceDays';
 import { endSessionsOf, hashPassword, storePassword } from '../auth/passwords';
-import { getRecord, inScope } from '../records/find';
+import { getRecord, listOf, selectList } from '../records/find';
 import type { Scope } from '../scope';
 import { saveUser } from '../users';
 import { deletable, withChanges } from './changes';
@@ -119,7 +119,7 @@ async function contractSoFar(tx: Tx, user: User): Promise<Contract> {
   const person = { workspaceId: user.workspaceId, userId: user.id };
   let first = toInstant(tx.now);
   for (const resource of ['time-entries', 'absences'] as const) {
-    const { day } = await inScope(tx.db, person, resource)
+    const { day } = await selectList(tx.db, ...listOf(person, resource))
       .clearSelect()
       .select(({ fn }) => fn.min('day').as('day'))
       .executeTakeFirstOrThrow();

@@ -8,18 +8,19 @@ import {
   type ResourceName,
   type Stamps,
 } from '../../../../domain';
-import type { Database, RecordRow } from '../../config/tables';
+import { prepared } from '../../config/prepared';
+import type { Database, RecordRow, Tables } from '../../config/tables';
 import type { Tx } from '../../config/writeQueue';
 import { WORKSPACE_READER_PREFIX, type Scope } from '../scope';
 import { rowOf } from './rows';
 
 export type EditStamps = Pick<Stamps, 'updatedAt' | 'version'>;
 
-/** Stores rows, which must be in the order of their stamps, and moves their readers' cursors. */
-export async function storeRows(db: Database, rows: RecordRow[]): Promise<void> {
-  await db
+const upsertRecord = prepared((db, row: RecordRow) => {
+  const { resource, id, workspace_id, owner_id, recipient_id, day, unfinished, stored_at, body } = row;
+  return db
     .insertInto('records')
-    .values(rows)
+    .values({ resource, id, workspace_id, owner_id, recipient_id, day, unfinished, stored_at, body })
     .onConflict((clash) =>
       clash.columns(['resource', 'id']).doUpdateSet(({ ref }) => ({
         day: ref('excluded.day'),
@@ -27,20 +28,22 @@ export async function storeRows(db: Database, rows: RecordRow[]): Promise<void> 
         stored_at: ref('excluded.stored_at'),
         body: ref('excluded.body'),
       })),
-    )
-    .execute();
-  const cursors = rows.flatMap(({ workspace_id, owner_id, recipient_id, resource, stored_at }) =>
-    [owner_id ?? WORKSPACE_READER_PREFIX + workspace_id, ...(recipient_id ? [recipient_id] : [])].map(
-      (reader) => [`${reader} ${resource}`, { reader, resource, stored_at }] as const,
-    ),
-  );
-  await db
+    );
+});
+
+const moveCursor = prepared((db, { reader, resource, cursor }: Tables['cursors']) =>
+  db
     .insertInto('cursors')
-    .values([...new Map(cursors).values()])
-    .onConflict((clash) =>
-      clash.columns(['reader', 'resource']).doUpdateSet(({ ref }) => ({ stored_at: ref('excluded.stored_at') })),
-    )
-    .execute();
+    .values({ reader, resource, cursor })
+    .onConflict((clash) => clash.columns(['reader', 'resource']).doUpdateSet({ cursor })),
+);
+
+/** Stores the newest row, and moves its readers' cursors to it. */
+export async function storeRow(db: Database, row: RecordRow): Promise<void> {
+  await upsertRecord(db, row);
+  for (const reader of [row.owner_id ?? WORKSPACE_READER_PREFIX + row.workspace_id, row.recipient_id]) {
+    if (reader) await moveCursor(db, { reader, resource: row.resource, cursor: toInstant(row.stored_at) });
+  }
 }
 
 function formerShelvesOf<R extends ResourceName>(
@@ -70,6 +73,6 @@ export async function saveRecord<R extends ResourceName>(
     formerShelves: formerShelvesOf(resource, draft, previous),
   };
   const record = { ...draft, ...stamps } as Records[R];
-  await storeRows(tx.db, [rowOf(workspaceId, resource, record)]);
+  await storeRow(tx.db, rowOf(workspaceId, resource, record));
   return record;
 }

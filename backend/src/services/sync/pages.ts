@@ -8,8 +8,9 @@ import {
   type Instant,
   type ResourceName,
 } from '../../../../domain';
+import { prepared } from '../../config/prepared';
 import type { Database } from '../../config/tables';
-import { inScope, inWorkspace, type BodyQuery } from '../records/find';
+import { listOf, selectList, type BodyQuery, type ListValues, type Owners } from '../records/find';
 import type { Scope } from '../scope';
 
 const blankAsAbsent = <T extends z.ZodType>(schema: T) =>
@@ -32,21 +33,22 @@ export interface TextPage {
 const ROWS_PER_STEP = 500;
 const PAGE_CHARACTERS = 4_000_000;
 
-function rowsAfter(db: Database, scope: Scope, resource: ResourceName, stamp: number, count: number) {
-  const next = (query: BodyQuery) =>
-    query.select('stored_at').where('stored_at', '>', stamp).orderBy('stored_at').limit(count);
-  const own = next(inScope(db, scope, resource));
-  if (RESOURCES[resource].audience !== 'correspondents' || scope.userId === undefined) return own.execute();
-  // One statement sees one state of the database. With two, a cursor could pass a message that arrived between them.
-  const received = next(inWorkspace(db, scope, resource).where('recipient_id', '=', scope.userId));
-  return db
-    .selectFrom(own.as('own'))
-    .selectAll()
-    .unionAll(db.selectFrom(received.as('received')).selectAll())
-    .orderBy('stored_at')
-    .limit(count)
-    .execute();
-}
+const rowsAfter = prepared(
+  (db, values: ListValues & { stamp: number; count: number }, owners: Owners | 'correspondent') => {
+    const next = (query: BodyQuery) =>
+      query.select('stored_at').where('stored_at', '>', values.stamp).orderBy('stored_at').limit(values.count);
+    if (owners !== 'correspondent') return next(selectList(db, values, owners));
+    // One statement sees one state of the database. With two, a cursor could pass a message that arrived between them.
+    const sent = next(selectList(db, values, 'user'));
+    const received = next(selectList(db, values, 'everybody').where('recipient_id', '=', values.userId));
+    return db
+      .selectFrom(sent.as('sent'))
+      .selectAll()
+      .unionAll(db.selectFrom(received.as('received')).selectAll())
+      .orderBy('stored_at')
+      .limit(values.count);
+  },
+);
 
 export async function readPage(
   db: Database,
@@ -54,13 +56,15 @@ export async function readPage(
   resource: ResourceName,
   { updatedSince, limit }: PageQuery,
 ): Promise<TextPage> {
+  const [list, owners] = listOf(scope, resource);
+  const readsBothWays = owners === 'user' && RESOURCES[resource].audience === 'correspondents';
   const bodies: string[] = [];
   let stamp = Date.parse(updatedSince);
   let characters = 0;
   const page = (hasMore: boolean): TextPage => ({ bodies, cursor: toInstant(stamp), hasMore });
   for (;;) {
     const count = Math.min(ROWS_PER_STEP, limit - bodies.length) + 1;
-    const rows = await rowsAfter(db, scope, resource, stamp, count);
+    const rows = await rowsAfter(db, { ...list, stamp, count }, readsBothWays ? 'correspondent' : owners);
     for (const { body, stored_at } of rows) {
       if (bodies.length === limit || characters > PAGE_CHARACTERS) return page(true);
       bodies.push(body);

@@ -9,6 +9,7 @@ import {
   receiptSchema,
   RuleError,
   todoSchema,
+  toInstant,
   type AbsenceRequest,
   type Message,
   type Receipt,
@@ -64,7 +65,7 @@ const messagePolicy: Policy<Message, z.output<typeof messageSchema>> = {
   }),
   async admit(sent, { tx, writer, stored, verdict }) {
     if (!stored) await checkRecipient(tx.db, writer, sent.toUserId, 'toUserId');
-    return admitMessage({ sent, stored, verdict, writerId: writer.userId });
+    return admitMessage({ sent, stored, verdict, writerId: writer.userId, now: toInstant(tx.now) });
   },
 };
 

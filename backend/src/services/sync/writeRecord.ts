@@ -5,6 +5,7 @@ import {
   judgeWrite,
   parseOrRefuse,
   RuleError,
+  versionOfWrite,
   writeMetaSchema,
   type Draft,
   type Records,
@@ -62,10 +63,9 @@ export async function writeRecord<R extends WritableResource>(
 
     const decision = await policy.admit(sent, situation);
     if (!decision) return { record: stored as Records[R], conflict: { outcome: 'lost' } };
-    const version = meta.changeId ?? nanoid();
     const record = await saveRecord(tx, writer, resource, decision.record, stored, {
       updatedAt: stored && !verdict.wins ? stored.updatedAt : verdict.updatedAt,
-      version: decision.adjusted ? adjustedVersion(version) : version,
+      version: versionOfWrite(meta.changeId ?? nanoid(), decision.adjusted, verdict),
     });
     await saveSideEffects(tx, writer, resource, decision, record);
     if (!verdict.wins) return { record, conflict: { outcome: 'lost' } };
