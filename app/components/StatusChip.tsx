@@ -30,7 +30,7 @@ export function StatusChip({ label, tone, icon, testID }: StatusChipProps): Reac
           lineHeight: 16,
           minHeight: 16,
           marginVertical: 4,
-          marginLeft: icon ? 0 : 10,
+          marginLeft: icon ? 4 : 10,
           marginRight: 10,
         }}
       >

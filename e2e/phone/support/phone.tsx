@@ -59,8 +59,8 @@ export async function openPhone(company, { as, zone = 'Europe/Berlin', locale = 
     },
     /** Android's back button. */
     pressBack: () => act(async () => [...hardware.backListeners].reverse().some((listener) => listener())),
-    press: async (testId) => fireEvent.press(await screen.findByTestId(testId)),
-    type: async (testId, text) => fireEvent.changeText(await screen.findByTestId(testId), text),
+    press: async (testId) => void fireEvent.press(await screen.findByTestId(testId)),
+    type: async (testId, text) => void fireEvent.changeText(await screen.findByTestId(testId), text),
     /** Answers the system's date picker, once the app has opened it. */
     async pickDate(date) {
       const picked = new Date(`${date}T12:00:00Z`);
