@@ -4,6 +4,7 @@ import { Animated, Keyboard, KeyboardAvoidingView, Platform, Pressable, View } f
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { SignedInSession } from '../hooks/useSession';
 import { useBackKey } from '../platform/useBackKey';
 import { Inert } from './Inert';
 
@@ -32,6 +33,19 @@ export function Entrance({ rise, children }: { rise: number; children: ReactNode
   );
 }
 
+/** Paper draws a portal's children at the root, away from the session and the screen that they belong to. */
+function ScreenPortal({ children }: { children: ReactNode }): ReactElement {
+  const session = useContext(SignedInSession);
+  const navigation = useContext(NavigationContext);
+  return (
+    <Portal>
+      <SignedInSession value={session}>
+        <NavigationContext value={navigation}>{children}</NavigationContext>
+      </SignedInSession>
+    </Portal>
+  );
+}
+
 interface OverlayProps {
   label: string;
   place: 'bottom' | 'centre';
@@ -43,7 +57,6 @@ interface OverlayProps {
 export function Overlay({ label, place, onClose, children }: OverlayProps): ReactElement {
   const id = useId();
   const insets = useSafeAreaInsets();
-  const navigation = useContext(NavigationContext);
   const isCovered = useOpenOverlays(({ ids }) => ids.includes(id) && ids.at(-1) !== id);
 
   useBackKey(!isCovered, onClose);
@@ -54,24 +67,22 @@ export function Overlay({ label, place, onClose, children }: OverlayProps): Reac
   }, [id]);
 
   return (
-    <Portal>
-      <NavigationContext value={navigation}>
-        <Inert when={isCovered} className="flex-1 bg-scrim">
-          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
-          <KeyboardAvoidingView
-            behavior="padding"
-            keyboardVerticalOffset={-insets.bottom}
-            pointerEvents="box-none"
-            style={{ flex: 1, paddingTop: insets.top + 16, justifyContent: place === 'bottom' ? 'flex-end' : 'center' }}
-          >
-            <Entrance rise={place === 'bottom' ? 48 : 12}>
-              <View role="dialog" aria-modal aria-label={label} onAccessibilityEscape={onClose} className="shrink">
-                {children}
-              </View>
-            </Entrance>
-          </KeyboardAvoidingView>
-        </Inert>
-      </NavigationContext>
-    </Portal>
+    <ScreenPortal>
+      <Inert when={isCovered} className="flex-1 bg-scrim">
+        <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          pointerEvents="box-none"
+          style={{ flex: 1, paddingTop: insets.top + 16, justifyContent: place === 'bottom' ? 'flex-end' : 'center' }}
+        >
+          <Entrance rise={place === 'bottom' ? 48 : 12}>
+            <View role="dialog" aria-modal aria-label={label} onAccessibilityEscape={onClose} className="shrink">
+              {children}
+            </View>
+          </Entrance>
+        </KeyboardAvoidingView>
+      </Inert>
+    </ScreenPortal>
   );
 }

@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { FONTS } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { Field, type FieldProps } from './Field';
@@ -8,11 +8,13 @@ import { Field, type FieldProps } from './Field';
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   /** At the right inside the box: a unit, or a plain `IconButton`. */
   trailing?: ReactNode;
+  /** A multiline box starts one line high. */
+  compact?: boolean;
   ref?: Ref<TextInput>;
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, hint, error, className, trailing, onFocus, onBlur, ...input } = props;
+  const { label, hint, error, className, trailing, compact, onFocus, onBlur, ...input } = props;
   const [focused, setFocused] = useState(false);
   const palette = usePalette();
   return (
@@ -25,7 +27,9 @@ export function TextField(props: TextFieldProps): ReactElement {
         cursorColor={palette.tones.blue.accent}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         maxFontSizeMultiplier={2}
-        className={`min-w-0 flex-1 px-3 py-3 web:outline-none ${input.multiline ? 'max-h-48 min-h-24' : 'min-h-12'}`}
+        // A browser's text area is two lines high unless told. On a phone this would stop the box from growing.
+        numberOfLines={compact && Platform.OS === 'web' ? 1 : undefined}
+        className={`min-w-0 flex-1 px-3 py-3 web:outline-none max-h-48 ${input.multiline && !compact ? 'min-h-24' : 'min-h-12'}`}
         style={{
           fontFamily: FONTS.regular,
           fontSize: 16,

@@ -4,6 +4,7 @@ import { DatePicker } from '../components/dates/DatePicker';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { BehindOverlays } from '../components/Overlay';
 import { SignedInSession, type useSessionState } from '../hooks/useSession';
+import { useIncomingLinks } from '../hooks/useShortcuts';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { UnreadableScreen } from '../screens/auth/UnreadableScreen';
 import { SignedIn } from './SignedIn';
@@ -11,6 +12,7 @@ import { SignedIn } from './SignedIn';
 export function Root({ state }: { state: ReturnType<typeof useSessionState> }): ReactElement {
   const [startsAtHome, setStartsAtHome] = useState(false);
   if (state.status === 'signedOut' && !startsAtHome) setStartsAtHome(true);
+  useIncomingLinks();
 
   return (
     <ErrorBoundary onRecover={() => setStartsAtHome(true)}>

@@ -1,6 +1,6 @@
-import { setStringAsync } from 'expo-clipboard';
+import { copyText } from './clipboard';
 
 export async function shareText(message: string): Promise<'shared' | 'copied'> {
-  if (!(await setStringAsync(message))) throw new Error('The browser refused the clipboard.');
+  await copyText(message);
   return 'copied';
 }

@@ -1,22 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { RuleError, signInSchema, type User } from '../../../domain';
 import { Banner, Button, Card, FormTextField, IconButton } from '../../components';
+import { resolverFor } from '../../hooks/formResolver';
 import { canChooseServer, defaultServerAddress, signIn } from '../../hooks/useSession';
-import { errorText, i18n } from '../../locales';
+import { errorText } from '../../locales';
 import { Welcome } from './components/Welcome';
 
-const formSchema = signInSchema.extend({ server: z.string() });
-
-const resolver = zodResolver(formSchema, {
-  error: (issue) =>
-    issue.code === 'too_big'
-      ? errorText(new RuleError('too_long', undefined, { max: Number(issue.maximum) }))
-      : i18n.t('auth.required'),
-});
+const resolver = resolverFor(signInSchema.extend({ server: z.string() }));
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, submitBehavior: 'submit' } as const;
 

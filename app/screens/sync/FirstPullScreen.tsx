@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ProgressBar } from '../../components';
+import { Banner, Button, Card, ProgressBar } from '../../components';
 import { useSyncControls, useSyncState } from '../../hooks/useSync';
 import { SignOutButton } from '../auth/components/SignOutButton';
 import { Welcome } from '../auth/components/Welcome';
@@ -13,7 +13,9 @@ export function FirstPullScreen({ progress }: { progress: number }): ReactElemen
   const syncing = useSyncState((state) => state.syncing);
   return (
     <Welcome title={t('sync.firstPull.title')} subtitle={t('sync.firstPull.message')}>
-      <ProgressBar share={progress} label={t('sync.firstPull.title')} />
+      <Card>
+        <ProgressBar share={progress} label={t('sync.firstPull.title')} />
+      </Card>
       {problem && (
         <>
           <Banner tone="amber" icon="cloud-offline-outline" message={t(`sync.problem.${problem}`)} />
