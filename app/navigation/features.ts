@@ -3,6 +3,8 @@ import { more } from '../screens/more/routes';
 import { settings } from '../screens/settings/routes';
 import { shortcuts } from '../screens/shortcuts/routes';
 import { sync } from '../screens/sync/routes';
+import { time } from '../screens/time/routes';
+import { today } from '../screens/today/routes';
 import type { Feature } from './feature';
 
-export const FEATURES: readonly Feature[] = [inbox, shortcuts, settings, more, sync];
+export const FEATURES: readonly Feature[] = [today, time, inbox, shortcuts, settings, more, sync];

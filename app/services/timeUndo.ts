@@ -1,4 +1,4 @@
-import { checkRoom, isOpen, isRunning, monthOf, roomFor, RuleError, type Write } from '../../domain';
+import { checkRoom, isOpen, isRunning, monthOf, recordsIn, roomFor, RuleError, type Write } from '../../domain';
 import type { Action, ActionContext, Performed } from './actions';
 
 /** The fields that an undo would overwrite and that the user or the server may have changed since. */
@@ -25,8 +25,8 @@ export const undoTimeAction =
   ({ writes, undo }: Performed): Action =>
   async (context) => {
     const restored = await undo(context);
-    const entries = restored.flatMap((write) => (write.resource === 'time-entries' ? write.record : []));
-    const presences = restored.flatMap((write) => (write.resource === 'presence' ? write.record : []));
+    const entries = recordsIn('time-entries', restored);
+    const presences = recordsIn('presence', restored);
     const isOther = ({ id }: { id: string }): boolean => !restored.some(({ record }) => record.id === id);
     const secondRun =
       (entries.some(isRunning) && context.view('time-entries').pinned().filter(isOther).some(isRunning)) ||

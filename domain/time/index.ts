@@ -1,6 +1,7 @@
 export * from './editing';
 export * from './entries';
 export * from './format';
+export * from './forms';
 export * from './likelyEnds';
 export * from './presence';
 export * from './presenceEditing';
@@ -10,3 +11,4 @@ export * from './search';
 export * from './timer';
 export * from './typed';
 export * from './workingTime';
+export * from './writes';

@@ -1,9 +1,9 @@
 import { addDays } from '../dates';
 import type { EntryDraft, PresenceDraft } from '../records';
-import { msAt, type Moment } from '../zone';
+import { dateAt, msAt, type Moment } from '../zone';
 import { countedRun } from './editing';
 import { sumSeconds } from './entries';
-import { LONGEST_SHIFT_SECONDS, presenceEnd, presenceStart, zoneOf } from './presence';
+import { isOpen, LONGEST_SHIFT_SECONDS, presenceEnd, presenceStart, zoneOf } from './presence';
 import { runOf } from './review';
 import { presentSeconds } from './workingTime';
 
@@ -31,6 +31,30 @@ const plausible = (ends: LikelyEnd[], start: number, latest: number): LikelyEnd[
         all.findIndex((other) => Math.floor(other.at / 60_000) === Math.floor(at / 60_000)) === index,
     );
 
+const entryEnds = (entries: readonly EntryDraft[], zone: string): number[] =>
+  entries
+    .filter(({ startedAt, needsReview }) => startedAt === null && !needsReview)
+    .flatMap((entry) => (entry.endTime ? msAt(entry.date, entry.endTime, zone) : (countedRun(entry, 0)?.to ?? [])));
+
+/** How far a running timer's start can move back into unused time: to the last entry's end, or the clock-in. */
+export function freeSince(
+  entry: EntryDraft,
+  { entries, presences }: Omit<Surroundings, 'targetSeconds'>,
+  { zone }: Moment,
+): { reason: 'lastEntry' | 'clockIn'; at: number } | null {
+  const start = Date.parse(entry.startedAt ?? '');
+  const ownLastStop = entry.seconds > 0 && entry.lastRun ? [Date.parse(entry.lastRun.to)] : [];
+  const [latest] = [
+    ...[...entryEnds(entries, zone), ...ownLastStop].map((at) => ({ reason: 'lastEntry' as const, at })),
+    ...presences
+      .filter(isOpen)
+      .map((open) => ({ reason: 'clockIn' as const, at: presenceStart(open, zoneOf(open, zone)) })),
+  ]
+    .filter(({ at }) => at <= start && dateAt({ now: at, zone }) === entry.date)
+    .sort((a, b) => b.at - a.at);
+  return latest ?? null;
+}
+
 /** Each clock-out since the timer began, the last first, then the moment at which the day's target was met. */
 export function likelyTimerEnds(entry: EntryDraft, around: Surroundings, moment: Moment): LikelyEnd[] {
   const run = runOf(entry);
@@ -52,15 +76,10 @@ export function likelyTimerEnds(entry: EntryDraft, around: Surroundings, moment:
 export function likelyPresenceEnds(presence: PresenceDraft, around: Surroundings, moment: Moment): LikelyEnd[] {
   const zone = zoneOf(presence, moment.zone);
   const start = presenceStart(presence, zone);
-  const entryEnds = around.entries
-    .filter(({ startedAt, needsReview }) => startedAt === null && !needsReview)
-    .flatMap((entry) =>
-      entry.endTime ? msAt(entry.date, entry.endTime, zone) : (countedRun(entry, moment.now)?.to ?? []),
-    )
-    .filter((at) => isPlausible(start, at, moment.now));
+  const ended = entryEnds(around.entries, zone).filter((at) => isPlausible(start, at, moment.now));
   const others = around.presences.filter(({ id, date }) => date === presence.date && id !== presence.id);
   const ends: LikelyEnd[] = [
-    { reason: 'lastEntry', at: Math.max(...entryEnds) },
+    { reason: 'lastEntry', at: Math.max(...ended) },
     { reason: 'target', at: start + (around.targetSeconds - presentSeconds(others, zone)) * 1000 },
   ];
   return plausible(ends, start, moment.now);

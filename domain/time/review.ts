@@ -4,7 +4,7 @@ import { SETTLED, type EntryDraft, type PresenceDraft } from '../records';
 import { dateAt, msAt, type Moment } from '../zone';
 import { roomFor } from './entries';
 import { closePresence, presenceStart, zoneOf } from './presence';
-import { blankEntry } from './timer';
+import { blankEntry, FORGOTTEN_AFTER_SECONDS } from './timer';
 
 export const LONGEST_RUN_DAYS = 31;
 
@@ -18,6 +18,12 @@ export interface Run {
 export function runOf({ startedAt, seconds, lastRun }: EntryDraft): Run | null {
   if (startedAt !== null) return { from: Date.parse(startedAt), to: null, secondsBefore: seconds };
   return lastRun && { ...lastRun, from: Date.parse(lastRun.from), to: Date.parse(lastRun.to) };
+}
+
+/** When a run that is still going begins to count as forgotten. */
+export function forgottenAt(record: EntryDraft | PresenceDraft, zone: string): number {
+  const start = 'from' in record ? presenceStart(record, zoneOf(record, zone)) : Date.parse(record.startedAt ?? '');
+  return start + FORGOTTEN_AFTER_SECONDS * 1000;
 }
 
 function checkEnd(start: number, end: number, now: number): void {

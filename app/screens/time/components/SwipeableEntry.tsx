@@ -1,0 +1,52 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable, { SwipeDirection, type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { TimeEntry } from '../../../../domain';
+import { Icon, Text } from '../../../components';
+import { useEntryActions } from '../../../hooks/time/useEntryActions';
+
+function Underlay({ action }: { action: 'copy' | 'delete' }): ReactElement {
+  const { t } = useTranslation();
+  const isCopy = action === 'copy';
+  return (
+    <View
+      aria-hidden
+      className={`w-24 items-center justify-center gap-1 rounded-lg ${isCopy ? 'mr-2 bg-blue-solid' : 'ml-2 bg-red-solid'}`}
+    >
+      <Icon name={isCopy ? 'copy-outline' : 'trash-outline'} color="onSolid" />
+      <Text variant="caption" weight="semibold" color="onSolid">
+        {t(isCopy ? 'time.entry.copyShort' : 'common.delete')}
+      </Text>
+    </View>
+  );
+}
+
+const renderCopy = (): ReactElement => <Underlay action="copy" />;
+const renderDelete = (): ReactElement => <Underlay action="delete" />;
+const KEEPS_SHADOW = { overflow: 'visible' } as const;
+
+/** Swipe right to copy, left to delete. Both ask before they act, and the editor offers them too. */
+export function SwipeableEntry({ entry, children }: { entry: TimeEntry; children: ReactNode }): ReactElement {
+  const row = useRef<SwipeableMethods>(null);
+  const { copy, remove } = useEntryActions();
+
+  async function act(direction: SwipeDirection): Promise<void> {
+    await (direction === SwipeDirection.RIGHT ? copy(entry) : remove(entry));
+    row.current?.close();
+  }
+
+  return (
+    <Swipeable
+      ref={row}
+      overshootLeft={false}
+      overshootRight={false}
+      containerStyle={KEEPS_SHADOW}
+      renderLeftActions={renderCopy}
+      renderRightActions={renderDelete}
+      onSwipeableWillOpen={act}
+    >
+      {children}
+    </Swipeable>
+  );
+}
