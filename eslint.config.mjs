@@ -10,6 +10,7 @@ const forbid = (files, group, message) => ({
 });
 const folders = (...names) => names.flatMap((name) => [`**/${name}`, `**/${name}/**`]);
 const UI = ['screens', 'navigation', 'components'];
+const BACKEND_SHARES = 'The backend shares only the domain and the colour tokens with the app.';
 const ONE_WAY = 'Imports run one way: screens, hooks, services, store, platform.';
 
 export default defineConfig([
@@ -35,7 +36,12 @@ export default defineConfig([
     },
   },
   forbid(['domain/**'], [...folders('app', 'backend'), 'react*', 'expo*', 'node:*'], 'The domain is pure TypeScript.'),
-  forbid(['backend/**'], [...folders('app'), 'react*', 'expo*'], 'The backend shares only the domain with the app.'),
+  forbid(['backend/**'], [...folders('app'), 'react*', 'expo*'], BACKEND_SHARES),
+  forbid(
+    ['backend/src/web/view/stylesheet.ts'],
+    ['**/app/*/**', '!**/app/theme/tokens', 'react*', 'expo*'],
+    BACKEND_SHARES,
+  ),
   forbid(['app/{screens,navigation}/**'], folders('backend', 'services', 'store', 'platform'), ONE_WAY),
   forbid(['app/components/**'], folders('backend', 'services', 'store', 'screens'), ONE_WAY),
   forbid(['app/{hooks,context}/**'], folders('backend', 'screens', 'components'), ONE_WAY),

@@ -7,6 +7,7 @@ import { answerErrors } from './middleware/errors';
 import { ROUTES } from './routes';
 import { browserBuild } from './routes/browserBuild';
 import { handlerOf } from './routes/route';
+import { webPages } from './web/router';
 
 export interface AppOptions {
   /** The folder of the app's browser build. */
@@ -36,6 +37,7 @@ export function createApp(backend: Backend, { webRoot, trustProxy, corsOrigins }
 
   for (const route of ROUTES) app[route.method](route.path, handlerOf(backend, route));
   app.get('/', (_request, response) => response.redirect('/app/'));
+  app.use('/web', webPages(backend));
   if (webRoot) app.use('/app', browserBuild(webRoot));
 
   app.use((_request, _response, next) => next(new RuleError('not_found')));

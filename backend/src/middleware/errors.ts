@@ -1,4 +1,4 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Request } from 'express';
 import { RuleError } from '../../../domain';
 import { sendJson } from './replies';
 
@@ -16,13 +16,18 @@ function refusalOf(error: unknown): RuleError | undefined {
 
 const UNREADABLE = 'The request cannot be read: its address or its JSON is not valid.';
 
-export const answerErrors: ErrorRequestHandler = (error, request, response, _next) => {
+/** What to tell the caller. An error that is not their fault is logged. */
+export function faultOf(error: unknown, request: Request): RuleError {
   const refusal = refusalOf(error);
   // Only the stack: a database error's other fields can hold the values of a row.
   if (!refusal)
     console.error(`${request.method} ${request.path} failed: ${error instanceof Error ? error.stack : error}`);
+  return refusal ?? new RuleError('server_error');
+}
+
+export const answerErrors: ErrorRequestHandler = (error, request, response, _next) => {
+  const fault = faultOf(error, request);
   if (response.headersSent) return void response.destroy();
-  const fault = refusal ?? new RuleError('server_error');
   if (fault.code === 'too_many_attempts') response.setHeader('Retry-After', Number(fault.params?.minutes) * 60);
   if (fault.status === 401) response.setHeader('WWW-Authenticate', 'Bearer');
   sendJson(response, JSON.stringify(fault), fault.status);

@@ -17,7 +17,7 @@ interface Claims {
 const secondsNow = (backend: Backend): number => Math.floor(backend.now() / 1000);
 
 /** The claims of a token that this server signed for `audience` and that has not expired, else undefined. */
-export function readToken(backend: Backend, audience: 'access' | 'refresh', token = ''): Claims | undefined {
+export function readToken(backend: Backend, audience: 'access' | 'refresh' | 'web', token = ''): Claims | undefined {
   try {
     return jwt.verify(token, backend.secret, {
       algorithms: ['HS256'],

@@ -1,0 +1,21 @@
+import type { Records } from '../../../../domain';
+import type { Database } from '../../config/tables';
+import type { Scope } from '../scope';
+import { findAll } from './find';
+
+type Named = 'me' | 'users' | 'projects' | 'tasks';
+
+const collator = new Intl.Collator('en', { numeric: true });
+
+export const byName = (a: { name: string }, b: { name: string }): number => collator.compare(a.name, b.name);
+
+/** As `findAll`, sorted by name. */
+export const findByName = async <R extends Named>(db: Database, scope: Scope, resource: R): Promise<Records[R][]> =>
+  (await findAll(db, scope, resource)).sort(byName);
+
+export const findById = async <R extends Named>(
+  db: Database,
+  scope: Scope,
+  resource: R,
+): Promise<Map<string, Records[R]>> =>
+  new Map((await findAll(db, scope, resource)).map((record) => [record.id, record]));
