@@ -18,4 +18,8 @@ const phone = (platform) => ({
   ],
 });
 
-module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 180_000 };
+module.exports = {
+  projects: [phone('ios'), phone('android')],
+  globalSetup: '<rootDir>/e2e/phone/support/compileStyles.js',
+  testTimeout: 180_000,
+};

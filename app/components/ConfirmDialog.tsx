@@ -19,6 +19,7 @@ export function ConfirmDialog(): ReactElement | null {
   return (
     <Overlay label={title} place="centre" onClose={confirmations.dismiss}>
       <View
+        testID="confirm-dialog"
         className="mb-8 w-[88%] max-w-sm shrink self-center rounded-[20px] bg-card"
         style={{ boxShadow: SHADOWS.raised }}
       >

@@ -22,6 +22,9 @@ function launch() {
   };
 }
 
+// With a cold cache, compiling the app takes longer than a test may.
+beforeAll(() => void require('../../../app/App'), 900_000);
+
 afterEach(async () => {
   await quit?.();
   network?.close();
