@@ -20,7 +20,7 @@ test.each([
   ],
   [
     'sep line and titles',
-    'sep=;\nStaff, 2027;;\nName\n;;\nemail;name;start;hours;holiday;;\n\nj@test.example;Jörg Test;1.3.27;38,5 h;27,5;;\n;;;;\n',
+    'sep=;\nStaff, 2027;;\nName\n;;\nemail;name;start;hours;holiday;;\n\nj@test.example;Jörg Test;1.3.27;38,5 h;27,5;;\n;;;;\n---;---\n',
   ],
   [
     'spaces and quotes',

@@ -44,7 +44,7 @@ const tidy = (cell: string): string =>
   cell
     .normalize('NFC')
     .replace(/[\u200b\ufeff]/g, '')
-    .replace(/[^\S ]+/g, ' ')
+    .replace(/(?:[^\S ]|\p{Cc})+/gu, ' ')
     .trim();
 
 export function decodeText(bytes: Uint8Array): string {
@@ -114,7 +114,7 @@ export function readTable<K extends string>(text: string, format: TableFormat<K>
 
   const rows = best.rows.flatMap((values, index): TableRow<K>[] => {
     const repeatsHeader = headers.every((header, at) => header === values[at]);
-    if (index <= best.headerAt || repeatsHeader || !values.some(Boolean)) return [];
+    if (index <= best.headerAt || repeatsHeader || !values.some((value) => /[\p{L}\p{N}]/u.test(value))) return [];
     const cells: TableRow<K>['cells'] = {};
     keys.forEach((key, at) => key && (cells[key] = values[at] ?? ''));
     return [{ number: index + 1, cells, overflow: values.slice(best.width).filter(Boolean) }];
