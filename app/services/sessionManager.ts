@@ -19,10 +19,11 @@ export type SessionState =
 
 /** Reads an address as people type it: HTTPS unless they say otherwise, and without the page they copied it from. */
 function readServerAddress(typed: string): string {
-  const text = typed.trim().replace(/\/(app|web)(\/.*)?$|\/+$/i, '');
+  const text = typed.trim();
   const address = text.includes('://') ? text : `https://${text}`;
   if (!z.url({ protocol: /^https?$/ }).safeParse(address).success) throw new RuleError('bad_server_address', 'server');
-  return address.toLowerCase();
+  const { origin, pathname } = new URL(address);
+  return origin + pathname.replace(/\/(app|web)(\/.*)?$|\/+$/, '');
 }
 
 /** Who is signed in on this device. */
