@@ -1,3 +1,5 @@
+import { absences } from '../screens/absences/routes';
+import { balance } from '../screens/balance/routes';
 import { inbox } from '../screens/inbox/routes';
 import { more } from '../screens/more/routes';
 import { settings } from '../screens/settings/routes';
@@ -7,4 +9,4 @@ import { time } from '../screens/time/routes';
 import { today } from '../screens/today/routes';
 import type { Feature } from './feature';
 
-export const FEATURES: readonly Feature[] = [today, time, inbox, shortcuts, settings, more, sync];
+export const FEATURES: readonly Feature[] = [today, time, absences, balance, inbox, shortcuts, settings, more, sync];

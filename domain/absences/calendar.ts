@@ -1,5 +1,5 @@
-import { weekdayOf, type IsoDate } from '../dates';
-import type { PublicHoliday, User } from '../records';
+import { weekdayOf, type IsoDate, type Period } from '../dates';
+import type { Contract, PublicHoliday, User } from '../records';
 import { HOUR_SECONDS } from '../time/format';
 
 export type Holiday = Pick<PublicHoliday, 'date' | 'name' | 'halfDay' | 'deleted'>;
@@ -28,17 +28,25 @@ const WEEKDAYS = 5;
 const SECOND_PARTS = 1_024;
 const toSeconds = (hours: number): number => Math.round(hours * HOUR_SECONDS * SECOND_PARTS) / SECOND_PARTS;
 
+const oldestFirst = (contracts: readonly Contract[]): Contract[] =>
+  [...contracts].sort((a, b) => Date.parse(a.from) - Date.parse(b.from));
+
+/** The contracts that are in force on some day of a period, oldest first. */
+export const contractsDuring = ({ first, last }: Period, contracts: readonly Contract[]): Contract[] =>
+  oldestFirst(contracts).filter(({ from }, index, all) => {
+    const next = all[index + 1];
+    return from <= last && (!next || (next.from > first && next.from > from));
+  });
+
 function termsOf({ weeklyTargetHours, contracts }: Pick<User, 'weeklyTargetHours' | 'contracts'>): Terms[] {
   if (contracts.length === 0) {
     const daily = toSeconds(weeklyTargetHours / WEEKDAYS);
     return [{ from: ALWAYS, secondsByWeekday: [...Array<number>(WEEKDAYS).fill(daily), null, null] }];
   }
-  return contracts
-    .map(({ from, hoursByWeekday }) => ({
-      from,
-      secondsByWeekday: hoursByWeekday.map((hours) => (hours > 0 ? toSeconds(hours) : null)),
-    }))
-    .sort((a, b) => Date.parse(a.from) - Date.parse(b.from));
+  return oldestFirst(contracts).map(({ from, hoursByWeekday }) => ({
+    from,
+    secondsByWeekday: hoursByWeekday.map((hours) => (hours > 0 ? toSeconds(hours) : null)),
+  }));
 }
 
 export function workCalendar(

@@ -1,4 +1,5 @@
 export * from './account';
 export * from './admitAbsence';
 export * from './calendar';
+export * from './preview';
 export * from './requests';

@@ -7,7 +7,6 @@ export const absences: Translation<typeof english> = {
   status: { pending: 'Offen', approved: 'Genehmigt', declined: 'Abgelehnt', withdrawn: 'Zurückgezogen' },
   days_one: '{{days}} Tag',
   days_other: '{{days}} Tage',
-  half: { first: 'erster Tag halb', last: 'letzter Tag halb' },
   account: {
     title: 'Urlaubskonto',
     entitlement: 'Anspruch',
@@ -24,7 +23,6 @@ export const absences: Translation<typeof english> = {
     title: 'Anträge',
     empty: 'Noch keine Anträge.',
     emptyHint: 'Mit „Neuer Antrag“ beantragen Sie Urlaub oder andere freie Tage, auch offline.',
-    correct: 'Korrigieren',
   },
   withdraw: {
     action: 'Zurückziehen',

@@ -4,7 +4,6 @@ export const absences = {
   status: { pending: 'Pending', approved: 'Approved', declined: 'Declined', withdrawn: 'Withdrawn' },
   days_one: '{{days}} day',
   days_other: '{{days}} days',
-  half: { first: 'half first day', last: 'half last day' },
   account: {
     title: 'Holiday account',
     entitlement: 'Entitlement',
@@ -21,7 +20,6 @@ export const absences = {
     title: 'Requests',
     empty: 'No requests yet.',
     emptyHint: 'Ask for holiday or other time off with New request. It works offline too.',
-    correct: 'Correct',
   },
   withdraw: {
     action: 'Withdraw',

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { formatDifference } from '../../../../domain';
+import { formatDifference, type Figures } from '../../../../domain';
 import { Text } from '../../../components';
 import { i18n } from '../../../locales';
 
@@ -38,3 +38,10 @@ export function Difference({ seconds, ...props }: { seconds: number } & Componen
     </Text>
   );
 }
+
+export const spokenFigures = ({ target, actual, difference }: Figures): string =>
+  i18n.t('balance.spoken.figures', {
+    target: spokenDuration(target),
+    actual: spokenDuration(actual),
+    difference: spokenDifference(difference),
+  });

@@ -1,0 +1,26 @@
+import type { Feature } from '../../navigation/feature';
+import { AbsenceFormScreen } from './AbsenceFormScreen';
+import { AbsencesScreen } from './AbsencesScreen';
+import { RequestSummary } from './components/RequestSummary';
+
+declare module '../../navigation/feature' {
+  interface StackParams {
+    /** With `id`, corrects a request that the server refused. */
+    AbsenceForm: { id?: string } | undefined;
+  }
+}
+
+export const absences: Feature = {
+  tab: {
+    name: 'Absences',
+    path: 'absences',
+    label: 'absences.title',
+    icon: 'calendar-outline',
+    activeIcon: 'calendar',
+    component: AbsencesScreen,
+  },
+  screens: { AbsenceForm: { path: 'absences/request', component: AbsenceFormScreen } },
+  records: {
+    absences: { Summary: RequestSummary, open: ({ id }, navigation) => navigation.navigate('AbsenceForm', { id }) },
+  },
+};

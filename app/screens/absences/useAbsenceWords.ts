@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { yearOf, type AbsenceSpan } from '../../../domain';
+import { useFormat } from '../../hooks/useFormat';
+
+interface AbsenceWords {
+  days: (count: number) => string;
+  /** The dates, with any half day. */
+  span: (request: AbsenceSpan) => string;
+}
+
+export function useAbsenceWords(): AbsenceWords {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return {
+    days: (count) => t('absences.days', { count, days: format.number(count) }),
+    span({ startDate, endDate, halfDayStart, halfDayEnd }) {
+      const half = (name: string, isHalf: boolean): string => (isHalf ? t('balance.halfDay', { name }) : name);
+      const last = format.date(endDate, 'weekdayMedium');
+      if (startDate === endDate) return half(last, halfDayStart || halfDayEnd);
+      const first = format.date(startDate, yearOf(startDate) === yearOf(endDate) ? 'weekdayShort' : 'weekdayMedium');
+      return `${half(first, halfDayStart)} – ${half(last, halfDayEnd)}`;
+    },
+  };
+}
