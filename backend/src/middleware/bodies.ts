@@ -25,7 +25,7 @@ const FORM_OVERHEAD_BYTES = 64 * 1024;
 const parseUpload = promisify(
   multer({
     storage: multer.diskStorage({ destination: (_request, _file, done) => done(null, tmpdir()) }),
-    limits: { fileSize: LIMITS.imageBytes + 1, files: 1, fields: 10, fieldSize: 1024, parts: 12 },
+    limits: { fileSize: LIMITS.imageBytes, files: 1, fields: 10, fieldSize: 1024, parts: 12 },
   }).single('image'),
 );
 

@@ -43,6 +43,10 @@ export function browserBuild(root: string): Router {
     )
     .get('/{*screen}', (request, response, next) => {
       if (extname(request.path)) return next();
+      // The service worker looks after only what lies below /app/.
+      if (request.path === '/' && !request.originalUrl.startsWith(`${request.baseUrl}/`)) {
+        return response.redirect(request.baseUrl + request.url);
+      }
       response.sendFile('index.html', { root, headers: { 'Cache-Control': 'no-cache' } });
     });
 }
