@@ -78,3 +78,7 @@ jest.mock('expo-file-system', () => require('./files').fileSystem);
 jest.mock('expo-image-picker', () => require('./camera').imagePicker);
 jest.mock('expo-image-manipulator', () => require('./camera').imageManipulator);
 NativeModules.TextRecognition = nativeTextRecognition;
+
+// React Navigation's stack reads a deprecated export when it loads, which would be logged for every test file.
+const { warn } = console;
+console.warn = (...parts) => String(parts[0]).startsWith('InteractionManager has been deprecated') || warn(...parts);
