@@ -11,7 +11,7 @@ import {
   type Records,
 } from '../../../../domain';
 import type { Database } from '../../config/tables';
-import { findByDay, inScope } from '../records/find';
+import { findByDay, listOf, selectList } from '../records/find';
 import { findById, findByName } from '../records/named';
 import type { Scope } from '../scope';
 
@@ -96,7 +96,7 @@ export async function* reportChunks<R extends Reported>(
   { first, last }: Period,
   locale: string,
 ): AsyncGenerator<string> {
-  const days = await inScope(db, workspace, resource)
+  const days = await selectList(db, ...listOf(workspace, resource))
     .clearSelect()
     .select('day')
     .distinct()
