@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import {
   addDays,
   dayBalances,
+  isOpen,
   monthOf,
   monthPeriod,
   presencesSoFar,
@@ -25,13 +26,16 @@ export interface MonthDays {
 
 export function useMonthDays(month: IsoMonth): MonthDays | undefined {
   const { today, zone } = useDay();
-  const now = useNow();
+  const minute = useNow();
   const plan = useTargetPlan();
   const monthBefore = monthOf(addDays(monthPeriod(month).first, -1));
   const entries = useRecords('time-entries', [month]);
   // A night shift that is still open may have begun in the month before.
   const presences = useRecords('presence', [monthBefore, month]);
   usePreload('time-entries', [monthBefore]);
+
+  // Only an open presence grows, so without one the month is not worked out again each minute.
+  const now = presences?.some(isOpen) ? minute : 0;
 
   const days = useMemo(
     () => plan && entries && dayBalances(monthPeriod(month), today, plan, entries),

@@ -1,4 +1,13 @@
-import { absenceDays, admitAbsence, checkAbsence, holidayCost, holidayYear, withdrawAbsence } from '..';
+import {
+  absenceDays,
+  admitAbsence,
+  checkAbsence,
+  contractsDuring,
+  holidayCost,
+  holidayYear,
+  previewAbsence,
+  withdrawAbsence,
+} from '..';
 import { approved, calendarOf, contract, holiday, request } from '../balance/testing/fixtures';
 
 const calendar = calendarOf({
@@ -105,6 +114,31 @@ describe('the holiday account', () => {
       { year: 2027, days: 2, availableAfter: 1.3 },
     ]);
   });
+});
+
+describe('the preview of a request', () => {
+  const preview = (absence, requests = []) => previewAbsence(absence, '2027-01-04', bookOf(requests));
+
+  it('names the public holidays in it, and charges only holiday to the account', () => {
+    const week = request('2027-05-03', '2027-05-07');
+    const cheaper = { days: 4, holidays: [holiday('2027-05-06')] };
+    expect(preview(week)).toEqual({ ...cheaper, costs: [{ year: 2027, days: 4, availableAfter: 21 }] });
+    expect(preview({ ...week, type: 'other' })).toEqual({ ...cheaper, costs: [] });
+  });
+
+  it('names the request that it overlaps', () => {
+    const overlap = approved('2027-05-07');
+    expect(preview(request('2027-05-03', '2027-05-07'), [overlap])).toEqual({
+      fault: refusal('absence_overlap'),
+      overlap,
+    });
+  });
+});
+
+it('finds the contracts in force during a period', () => {
+  const contracts = ['2028-01-01', '2027-07-01', '2027-01-01', '2025-01-01'].map((from) => contract(from, 8));
+  const found = contractsDuring({ first: '2027-01-01', last: '2027-12-31' }, contracts);
+  expect(found.map(({ from }) => from)).toEqual(['2027-01-01', '2027-07-01']);
 });
 
 describe('admitting a write from the app', () => {

@@ -3,7 +3,7 @@ import type { EntryDraft } from '../records';
 import { sumSeconds } from '../time/entries';
 import { isRunning, runSeconds } from '../time/timer';
 import { wallClockAt, type ClockTime, type Moment } from '../zone';
-import { figuresOf, type Figures } from './figures';
+import { figuresOf, toWholeMinute, type Figures } from './figures';
 import { dayTarget } from './target';
 import { yearFigures, type Ledger } from './year';
 
@@ -31,9 +31,9 @@ export function todayOutlook(ledger: Ledger, timers: readonly EntryDraft[], mome
   const today = todayFigures(ledger);
   const timer = timers.find(isRunning);
   const running = timer ? runSeconds(timer, moment.now) : null;
-  const worked = today.actual + (timer?.date === ledger.today ? (running ?? 0) : 0);
-  const left = Math.max(0, -figuresOf(today.target, worked).difference);
-  const end = wallClockAt({ ...moment, now: moment.now + (today.target - worked) * 1000 });
+  const runToday = timer?.date === ledger.today ? (running ?? 0) : 0;
+  const left = Math.max(0, -today.difference - toWholeMinute(runToday));
+  const end = wallClockAt({ ...moment, now: moment.now + (today.target - today.actual - runToday) * 1000 });
   return {
     today,
     running,

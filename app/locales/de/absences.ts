@@ -37,8 +37,6 @@ export const absences: Translation<typeof english> = {
     start: 'Erster Tag',
     end: 'Letzter Tag',
     halfDay: 'Halber Tag',
-    halfStart: 'Erster Tag halb',
-    halfEnd: 'Letzter Tag halb',
     comment: 'Kommentar (optional)',
     submit: 'Antrag stellen',
     done: 'Antrag gestellt.',

@@ -34,8 +34,6 @@ export const absences = {
     start: 'First day',
     end: 'Last day',
     halfDay: 'Half day',
-    halfStart: 'Half first day',
-    halfEnd: 'Half last day',
     comment: 'Comment (optional)',
     submit: 'Submit request',
     done: 'Request submitted.',

@@ -27,7 +27,7 @@ export const balance = {
     reached: "Today's target is reached",
     noTarget: 'No target today',
     progress: '{{actual}} of {{target}} booked',
-    running: 'A timer has run for {{time}}. That joins the actual when you stop it.',
+    running: 'A timer has run for {{time}} h. That joins the actual when you stop it.',
   },
   course: 'The balance over the year: at most {{highest}}, at least {{lowest}}, and {{last}} on {{date}}',
   chart: {
@@ -37,7 +37,6 @@ export const balance = {
     later: 'Target {{target}}',
     toCome: 'Still to come',
   },
-  rounding: 'Totals are summed to the second and rounded last, so these rows differ from theirs by {{gap}}.',
   unbooked: {
     title: 'Nothing booked',
     hint_one: '{{count}} past working day has no entry. It holds {{time}} of the target.',

@@ -8,6 +8,8 @@ interface AbsenceWords {
   span: (request: AbsenceSpan) => string;
 }
 
+const unbroken = (text: string): string => text.replaceAll(' ', '\u00A0');
+
 export function useAbsenceWords(): AbsenceWords {
   const { t } = useTranslation();
   const format = useFormat();
@@ -15,10 +17,10 @@ export function useAbsenceWords(): AbsenceWords {
     days: (count) => t('absences.days', { count, days: format.number(count) }),
     span({ startDate, endDate, halfDayStart, halfDayEnd }) {
       const half = (name: string, isHalf: boolean): string => (isHalf ? t('balance.halfDay', { name }) : name);
-      const last = format.date(endDate, 'weekdayMedium');
-      if (startDate === endDate) return half(last, halfDayStart || halfDayEnd);
-      const first = format.date(startDate, yearOf(startDate) === yearOf(endDate) ? 'weekdayShort' : 'weekdayMedium');
-      return `${half(first, halfDayStart)} – ${half(last, halfDayEnd)}`;
+      if (startDate === endDate) return half(format.date(startDate, 'weekdayMedium'), halfDayStart || halfDayEnd);
+      const first = format.date(startDate, yearOf(startDate) === yearOf(endDate) ? 'short' : 'medium');
+      const last = format.date(endDate);
+      return [half(first, halfDayStart), half(last, halfDayEnd)].map(unbroken).join(' – ');
     },
   };
 }

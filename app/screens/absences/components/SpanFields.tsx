@@ -5,7 +5,7 @@ import type { AbsenceSpan, IsoDate } from '../../../../domain';
 import { Checkbox, DateField } from '../../../components';
 
 const ROW = 'flex-row items-end gap-3';
-const HALF_DAY = 'h-12 w-2/5 justify-center';
+const HALF_DAY = 'min-h-12 w-2/5 justify-center';
 
 export function SpanFields({
   span,
@@ -31,7 +31,7 @@ export function SpanFields({
         />
         <View className={HALF_DAY}>
           <Checkbox
-            label={t(isOneDay ? 'absences.form.halfDay' : 'absences.form.halfStart')}
+            label={t('absences.form.halfDay')}
             testID="absence-half-start"
             checked={halfDayStart || (isOneDay && halfDayEnd)}
             onChange={(checked) => onChange({ ...span, halfDayStart: checked, halfDayEnd: !isOneDay && halfDayEnd })}
@@ -50,7 +50,7 @@ export function SpanFields({
         <View className={HALF_DAY}>
           {!isOneDay && (
             <Checkbox
-              label={t('absences.form.halfEnd')}
+              label={t('absences.form.halfDay')}
               testID="absence-half-end"
               checked={halfDayEnd}
               onChange={(checked) => onChange({ ...span, halfDayEnd: checked })}

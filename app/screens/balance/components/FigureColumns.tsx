@@ -28,7 +28,7 @@ export function FigureColumns({ figures, toDate, isLater, testID }: FigureColumn
   return (
     <View className="flex-row">
       {(['target', 'actual'] as const).map((name) => (
-        <View key={name} accessible className="flex-1">
+        <View key={name} accessible className={name === 'actual' ? 'flex-1 items-center' : 'flex-1'}>
           <Text variant="caption">{t(toDate ? `balance.${name}ToDate` : `balance.${name}`)}</Text>
           <Text {...VALUE} testID={`${testID}-${name}`}>
             {formatDuration(figures[name])}

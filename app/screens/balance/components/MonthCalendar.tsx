@@ -14,11 +14,11 @@ import {
 } from '../../../../domain';
 import { Card, Icon, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
-import { usePalette } from '../../../theme/usePalette';
 import { DayButton } from './DayButton';
 import { Difference } from './Difference';
 import { Legend } from './Legend';
 
+const DAYS_OFF = { holiday: { icon: 'star', tone: 'amber' }, absence: { icon: 'sunny', tone: 'violet' } } as const;
 const MONDAY = 1;
 const BARE_GRID = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 const NO_PADDING = { paddingLeft: 0, paddingRight: 0 };
@@ -61,8 +61,9 @@ function Mark({ day }: { day: DayBalance }): ReactElement | null {
     );
   }
   if (counts) return <Icon name="checkmark" size={14} color="green" />;
-  if (day.due.holiday) return <Icon name="star" size={12} color="amber" />;
-  return day.due.absence && <Icon name="sunny" size={14} color="violet" />;
+  if (!day.due.holiday && !day.due.absence) return null;
+  const { icon, tone } = DAYS_OFF[day.due.holiday ? 'holiday' : 'absence'];
+  return <Icon name={icon} size={14} color={tone} />;
 }
 
 function Cell({ date }: { date?: DateData }): ReactElement | null {
@@ -94,12 +95,10 @@ function Cell({ date }: { date?: DateData }): ReactElement | null {
 
 export const MonthCalendar = memo(function MonthCalendar({ month, days, today }: MonthCalendarProps): ReactElement {
   const { t } = useTranslation();
-  const { tones } = usePalette();
   const shown = useMemo(() => ({ days, today }), [days, today]);
-  const keys = [
-    ...(days.some(({ due }) => due.holiday) ? [{ label: t('balance.month.holiday'), color: tones.amber.accent }] : []),
-    ...(days.some(({ due }) => due.absence) ? [{ label: t('balance.month.absence'), color: tones.violet.accent }] : []),
-  ];
+  const keys = (['holiday', 'absence'] as const)
+    .filter((kind) => days.some(({ due }) => due[kind]))
+    .map((kind) => ({ label: t(`balance.month.${kind}`), ...DAYS_OFF[kind] }));
   return (
     <Card padded={false} className="px-1.5 py-3">
       <Shown value={shown}>

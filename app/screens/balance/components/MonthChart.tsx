@@ -59,19 +59,21 @@ function MonthRow({ month, longest }: { month: MonthBalance; longest: number }):
       >
         {format.date(month.month, 'monthShort')}
       </Text>
-      <View className="flex-1 gap-0.5">
-        <Bars month={month} longest={longest} />
-        <Text variant="caption">{t(`balance.chart.${phase}`, hours)}</Text>
-      </View>
-      <View className="w-20 items-end">
-        {!isLater && (
-          <>
-            <Difference seconds={difference} numberOfLines={1} adjustsFontSizeToFit />
-            <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
-              {standingOf(difference).word}
-            </Text>
-          </>
-        )}
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 py-0.5">
+            <Bars month={month} longest={longest} />
+          </View>
+          <View className="w-[72px] items-end">
+            {!isLater && <Difference seconds={difference} numberOfLines={1} adjustsFontSizeToFit />}
+          </View>
+        </View>
+        <View className="flex-row justify-between gap-2">
+          <Text variant="caption" className="shrink">
+            {t(`balance.chart.${phase}`, hours)}
+          </Text>
+          {!isLater && <Text variant="caption">{standingOf(difference).word}</Text>}
+        </View>
       </View>
       <Icon name="chevron-forward" size={14} />
     </Touchable>

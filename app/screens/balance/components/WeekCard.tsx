@@ -100,6 +100,7 @@ export function WeekCard({ week, today, presentOn }: WeekCardProps): ReactElemen
       {days.map((day) => (
         <DayRow key={day.date} day={day} present={presentOn(day.date)} isToday={day.date === today} />
       ))}
+      <RoundingNote total={week} parts={week.days} />
       {week.first <= today && (
         <View className="border-t border-border py-2.5">
           <View
@@ -116,7 +117,6 @@ export function WeekCard({ week, today, presentOn }: WeekCardProps): ReactElemen
           {present > 0 && (
             <Text variant="caption">{t('balance.month.present', { time: formatDuration(present) })}</Text>
           )}
-          <RoundingNote total={week} parts={week.days} />
         </View>
       )}
     </Card>

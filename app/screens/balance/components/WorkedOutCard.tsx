@@ -94,7 +94,11 @@ export function WorkedOutCard({ period, figures, ledger }: WorkedOutCardProps): 
       {toDate && (
         <View className="gap-2 px-3">
           <SumLine label={t('balance.working.actual')} value={formatDuration(figures.actual)} />
-          <SumLine label={t('balance.target')} value={formatDuration(-figures.target)} />
+          <SumLine
+            label={t('balance.target')}
+            caption={parts.length > 1 ? parts.map(({ seconds }) => formatDuration(seconds)).join(' + ') : undefined}
+            value={formatDuration(-figures.target)}
+          />
           <SumLine isResult label={t('balance.difference')} value={figures.difference} />
         </View>
       )}
