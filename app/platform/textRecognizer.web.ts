@@ -11,8 +11,8 @@ const MOST_PIXELS = 6_000_000;
 
 /** Each errs in its own way. Blur joins the dots of a till's print, and stretch widens its narrow letters. */
 const PASSES = [
-  { letterHeight: 21, blur: 0.5, stretch: 1.1 },
   { letterHeight: 28, blur: 1.2, stretch: 1 },
+  { letterHeight: 21, blur: 0.5, stretch: 1.1 },
   { letterHeight: 24, blur: 0.8, stretch: 1.35 },
   { letterHeight: 18, blur: 0, stretch: 1 },
 ] as const;

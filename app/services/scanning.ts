@@ -7,12 +7,12 @@ import {
   suggestReceiptFields,
   WHOLE_PHOTO,
   type Crop,
-  type IsoDate,
+  type Reader,
   type Reading,
   type ReceiptSuggestion,
 } from '../../domain';
 import type { ImageBytes } from '../platform/imageFolder';
-import type { Photo } from '../platform/photo';
+import type { Photo, Rendering } from '../platform/photo';
 import { photoEditor } from '../platform/photoEditor';
 import { textRecognizer } from '../platform/textRecognizer';
 
@@ -27,8 +27,8 @@ const UPLOAD_COPIES = [
 const MOST_UPLOAD_BYTES = 600_000;
 
 /** An upright copy to show, crop and read. */
-export const openPhoto = (uri: string, { turn = false } = {}): Promise<Photo> =>
-  photoEditor.render(uri, { ...WORKING_COPY, turn }).catch((cause: unknown) => {
+export const openPhoto = (uri: string, changes: Pick<Rendering, 'crop' | 'turn'> = {}): Promise<Photo> =>
+  photoEditor.render(uri, { ...WORKING_COPY, ...changes }).catch((cause: unknown) => {
     throw Object.assign(new RuleError('not_an_image'), { cause });
   });
 
@@ -50,9 +50,7 @@ export async function encodeForUpload(photo: Photo, crop: Crop): Promise<ImageBy
   return bytes;
 }
 
-interface ReadingOptions {
-  locale: string;
-  today: IsoDate;
+interface ReadingOptions extends Reader {
   onProgress: (share: number) => void;
   signal: AbortSignal;
 }

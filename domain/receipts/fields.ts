@@ -9,12 +9,13 @@ import { suggestReceiptFields } from './reader/suggest';
 export type ReceiptFields = Pick<Receipt, 'title' | 'date' | 'amount' | 'currency'>;
 export type TypedReceipt = Record<keyof ReceiptFields, string>;
 
-interface Reader {
+/** Who reads a receipt, and when. */
+export interface Reader {
   locale: string;
   today: IsoDate;
 }
 
-const YEAR_FIRST = /^(\d{4})([-./ ]?)(\d{1,2})\2(\d{1,2})$/;
+const YEAR_FIRST = /^(?=\d{8}$|\d{4}\D)(\d{4})([-./ ]?)(\d{1,2})\2(\d{1,2})$/;
 const YEAR_LAST = /^(\d{1,2}) ?([-./, ]) ?(\d{1,2})(?: ?[-./, ] ?(\d\d|\d{4})?)?$/;
 const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH'];
 
@@ -30,7 +31,8 @@ function readDate(typed: string, { locale, today }: Reader): IsoDate | null | un
 
   const isMonthFirst = separator !== '.' && MONTH_FIRST_REGIONS.includes(regionOf(locale) ?? '');
   const [month, day] = isMonthFirst ? [first, second] : [second, first];
-  const inYear = (wanted: number): IsoDate | undefined => toDate(wanted, month, day) ?? toDate(wanted, day, month);
+  const inYear = (wanted: number): IsoDate | undefined =>
+    toDate(wanted, month, day) ?? (isMonthFirst ? toDate(wanted, day, month) : undefined);
   if (year) return inYear(Number(year) + (year.length === 2 ? 2000 : 0));
   return [inYear(yearOf(today)), inYear(yearOf(today) - 1)].find((date) => date && date <= today);
 }

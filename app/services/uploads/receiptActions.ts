@@ -7,16 +7,13 @@ import type { Session } from '../session';
 const showImages = ({ uploads }: Session): Promise<void> => uploads.refresh().catch(() => void uploads.run());
 
 /**
- * Stores a photo as it came from the camera, so that it outlives the app, and returns the id that it is kept under:
- * `retakeOf` if that is still an unsaved scan. It is never uploaded as it is.
+ * Stores a photo as it came from the camera, so that it outlives the app, and returns the id for its receipt.
+ * It is never uploaded as it is: saving adds the finished image first.
  */
-export async function keepScan(session: Session, photo: ImageBytes, retakeOf?: string): Promise<string> {
+export async function keepScan(session: Session, photo: ImageBytes): Promise<string> {
   const { store, uploads, device } = session;
-  const id = await store.update(async () => {
-    const scanId = retakeOf && !store.view('receipts').find(retakeOf) ? retakeOf : device.newId();
-    await uploads.unsent.add(scanId, photo, device.moment().now);
-    return scanId;
-  });
+  const id = device.newId();
+  await store.update(() => uploads.unsent.add(id, photo, device.moment().now));
   await showImages(session);
   return id;
 }

@@ -10,15 +10,13 @@ export type ImageSize = 'thumb' | 'full';
 const MOST_KEPT: Record<ImageSize, number> = { thumb: 400, full: 20 };
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 
-// JPEG, PNG and WebP begin with these, and a captive portal's page does not.
-const imageShape = z.custom<ArrayBuffer>((data) =>
-  [0xff, 0x89, 0x52].includes(new Uint8Array(data as ArrayBuffer)[0] ?? 0),
-);
+// A JPEG begins with this byte, and a captive portal's page does not.
+const imageShape = z.custom<ArrayBuffer>((data) => new Uint8Array(data as ArrayBuffer)[0] === 0xff);
 
 /** Uploaded receipts' images, with a bounded number of copies for use offline. */
 export class ServerImages {
   private readonly folders: Record<ImageSize, ImageFolder>;
-  private readonly names: Partial<Record<ImageSize, string[]>> = {};
+  private names: Partial<Record<ImageSize, string[]>> = {};
   private readonly downloading = pLimit(3);
   private readonly writing = pLimit(1);
 
@@ -28,6 +26,14 @@ export class ServerImages {
   ) {
     const { imageFiles } = session.device;
     this.folders = { thumb: imageFiles('cache', `${owner}/thumb`), full: imageFiles('cache', `${owner}/full`) };
+  }
+
+  /** Hands `read` the image's URI. Where it fails, the system may have emptied the cache, so that is listed anew. */
+  async open<T>(id: string, size: ImageSize, read: (uri: string) => Promise<T>): Promise<T> {
+    return read(await this.uriOf(id, size)).catch((error: unknown) => {
+      this.names = {};
+      throw error;
+    });
   }
 
   /** Where the server cannot be reached, the other size stands in. */

@@ -87,3 +87,9 @@ export const imageManipulator = {
 export const nativeTextRecognition = {
   recognize: async (uri) => camera.recognize(await sharp(disk.files.get(uri)).metadata()),
 };
+
+/** `Image.getSize`, whose native half jest-expo mocks in a form that React Native no longer calls. */
+export const imageSize = (uri, success, failure) =>
+  Promise.resolve()
+    .then(() => sharp(disk.files.get(uri)).metadata())
+    .then(({ width, height }) => success(width, height), failure);

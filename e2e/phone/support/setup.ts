@@ -1,7 +1,7 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory cannot import */
 import { configure } from '@testing-library/react-native';
-import { AppState, BackHandler, NativeModules } from 'react-native';
-import { nativeTextRecognition } from './camera';
+import { AppState, BackHandler, Image, NativeModules } from 'react-native';
+import { imageSize, nativeTextRecognition } from './camera';
 import { hardware, subscribe } from './hardware';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -78,6 +78,7 @@ jest.mock('expo-file-system', () => require('./files').fileSystem);
 jest.mock('expo-image-picker', () => require('./camera').imagePicker);
 jest.mock('expo-image-manipulator', () => require('./camera').imageManipulator);
 NativeModules.TextRecognition = nativeTextRecognition;
+Image.getSize = imageSize;
 
 // React Navigation's stack reads a deprecated export when it loads, which would be logged for every test file.
 const { warn } = console;

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Loading, Screen } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { useUnsentImage, useUploadProgress } from '../../hooks/useReceiptImages';
+import { useUsualCurrency } from '../../hooks/useReceiptLists';
+import { useRecord } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/feature';
+import { LockedReceipt } from './components/LockedReceipt';
+import { ReceiptForm } from './components/ReceiptForm';
+
+/** The form for a scan or a draft, and the read-only view from the moment that its image is on its way. */
+export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const status = useUnsentImage(id)?.status;
+  const isSending = useUploadProgress(id) !== null;
+  const receipt = useRecord('receipts', status === 'unsaved' ? undefined : id);
+  const usualCurrency = useUsualCurrency(useFormat().locale);
+  const currency = receipt?.currency ?? usualCurrency;
+
+  if (receipt && !receipt.deleted && (receipt.state !== 'draft' || isSending || status === 'unknown')) {
+    return <LockedReceipt receipt={receipt} />;
+  }
+  const exists = status === 'unsaved' || (receipt && !receipt.deleted);
+  if (exists && currency) return <ReceiptForm id={id} draft={receipt ?? undefined} currency={currency} />;
+  return (
+    <Screen title={t('receipts.one')}>
+      {exists || receipt === undefined ? <Loading /> : <EmptyState icon="receipt-outline" title={t('receipts.gone')} />}
+    </Screen>
+  );
+}
