@@ -1,15 +1,19 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { askForEndOf } from '../context/endQuestion';
 import { toastError } from '../context/toast';
 import { onForeground } from '../platform/appEvents';
 import { enableBackgroundTask } from '../platform/backgroundTask';
 import type { NotificationPermission } from '../platform/notice';
 import { notifications } from '../platform/notifications';
 import { pushChannelOf } from '../services/push';
+import { updateReminders } from '../services/reminders';
 import { savePreferences, usePreferences } from './usePreferences';
 import { useSession } from './useSession';
 
 export { openSystemSettings } from '../platform/links';
+
+const OFFER_DECLINED = 'push/offerDeclined';
 
 interface Push {
   /** Undefined until the system has answered. */
@@ -22,7 +26,8 @@ interface Push {
 }
 
 export function usePush(): Push {
-  const channel = pushChannelOf(useSession());
+  const session = useSession();
+  const channel = pushChannelOf(session);
   const [permission, setPermission] = useState<NotificationPermission>();
   const refresh = useCallback(() => channel.permission().then(setPermission, toastError), [channel]);
   useFocusEffect(
@@ -38,10 +43,22 @@ export function usePush(): Push {
     async setWanted(push) {
       // A browser shows its prompt only in direct answer to a tap, so that comes first.
       await Promise.all([push && channel.register(), savePreferences({ push })]).catch(toastError);
-      await refresh();
+      await Promise.all([refresh(), updateReminders(session, true)]);
     },
     sendTest: () => channel.sendTest().catch(toastError),
   };
+}
+
+/** A "Not now" to the offer of notifications holds until sign-out, and leaves the setting alone. */
+export function useOfferDeclined(): [isDeclined: boolean, decline: () => void] {
+  const { storage } = useSession();
+  const [isDeclined, setIsDeclined] = useState(true);
+  useFocusEffect(
+    useCallback(() => {
+      storage.read(OFFER_DECLINED).then((declined) => setIsDeclined(Boolean(declined)), toastError);
+    }, [storage]),
+  );
+  return [isDeclined, () => storage.write(OFFER_DECLINED, true).then(() => setIsDeclined(true), toastError)];
 }
 
 /** For as long as someone is signed in: notifies of new messages, and opens what a tapped notification is about. */
@@ -57,11 +74,12 @@ export function useNotifying(): void {
 
   useEffect(
     () =>
-      notifications.onTap(({ threadId }) =>
-        threadId
-          ? navigation.navigate('Thread', { threadId })
-          : navigation.navigate('Tabs', { screen: 'Today' }, { pop: true }),
-      ),
+      notifications.onTap((payload) => {
+        // Pushed, because taking over a thread that is open would drop a reply being typed there.
+        if (payload.threadId) return navigation.dispatch(StackActions.push('Thread', { threadId: payload.threadId }));
+        navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+        askForEndOf(payload);
+      }),
     [navigation],
   );
 }

@@ -12,5 +12,5 @@ export const changeProfile =
 export const resetShortcutKey: Action = ({ user, newId }) => writesOf('me', [{ ...user, shortcutKey: newId() }]);
 
 export async function replacePassword({ api }: Session, data: z.output<typeof passwordChangeSchema>): Promise<void> {
-  await api.request({ method: 'POST', url: '/me/password', data }, z.unknown());
+  await api.request({ method: 'POST', url: '/me/password', data }, z.object({}));
 }

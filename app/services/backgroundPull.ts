@@ -3,6 +3,7 @@ import { firstSpoken, i18n } from '../locales';
 import { defineBackgroundTask } from '../platform/backgroundTask';
 import { loadPreferences, preferences } from '../store/preferences';
 import { pushChannelOf } from './push';
+import { updateReminders } from './reminders';
 import { sessions } from './thisDevice';
 
 defineBackgroundTask(async () => {
@@ -13,5 +14,5 @@ defineBackgroundTask(async () => {
   await i18n.changeLanguage(firstSpoken([preferences.getState().language, ...deviceTags]));
   const channel = pushChannelOf(session);
   await session.flush();
-  await channel.check();
+  await Promise.all([channel.check(), updateReminders(session)]);
 });

@@ -3,9 +3,15 @@ import { notifications } from '../platform/notifications';
 import { preferences } from '../store/preferences';
 import { LocalPushChannel, type PushMessage } from './pushChannel';
 import type { Session } from './session';
+import { sessions } from './thisDevice';
 
 const channels = new WeakMap<Session, LocalPushChannel>();
 let threadOnShow: string | undefined;
+
+// The next person to sign in must not find the last one's messages or reminders.
+sessions.state.subscribe(({ status }) => {
+  if (status === 'signedOut') void Promise.allSettled([notifications.cancelAll(), enableBackgroundTask(false)]);
+});
 
 const noticeIdOf = (messageId: string): string => `message-${messageId}`;
 
@@ -21,10 +27,6 @@ export function pushChannelOf(session: Session): LocalPushChannel {
   const channel = new LocalPushChannel(session, notifications);
   channels.set(session, channel);
   channel.onMessage(notify);
-  // The next person to sign in must not find this one's messages or reminders.
-  session.signal.addEventListener('abort', () => {
-    void Promise.allSettled([notifications.cancelAll(), enableBackgroundTask(false)]);
-  });
   return channel;
 }
 

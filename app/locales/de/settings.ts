@@ -26,9 +26,9 @@ export const settings: Translation<typeof english> = {
     done: 'Ihr Passwort wurde geändert.',
   },
   push: {
-    group: 'Mitteilungen',
-    title: 'Push für neue Nachrichten',
-    on: 'Bei geschlossener App können sie sich verspäten.',
+    group: 'Push-Mitteilungen',
+    title: 'Nachrichten und Erinnerungen',
+    on: 'Bei geschlossener App können sich Nachrichten verspäten.',
     off: 'Mitteilungen aus',
     allow: 'Mitteilungen erlauben',
     allowInSystem: 'In den Systemeinstellungen erlauben',

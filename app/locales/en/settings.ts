@@ -23,9 +23,9 @@ export const settings = {
     done: 'Your password has been changed.',
   },
   push: {
-    group: 'Notifications',
-    title: 'Push for new messages',
-    on: 'While the app is closed, they can come late.',
+    group: 'Push notifications',
+    title: 'Messages and reminders',
+    on: 'While the app is closed, messages can come late.',
     off: 'Notifications off',
     allow: 'Allow notifications',
     allowInSystem: 'Allow them in the system settings',

@@ -9,19 +9,21 @@ import type { ScreenProps } from '../../navigation/feature';
 import { ReplyBox } from './components/ReplyBox';
 import { SentTime } from './components/SentTime';
 
-const Bubble = memo(function Bubble({ message, sender }: { message: Message; sender: string | null }): ReactElement {
+const Bubble = memo(function Bubble({ message }: { message: Message }): ReactElement {
   const { t } = useTranslation();
-  const side = sender === null ? 'self-end rounded-br bg-blue-tint' : 'self-start rounded-bl bg-card';
+  const isOwn = message.fromUserId === useUser().id;
+  const sender = useColleagueName(message.fromUserId);
+  const side = isOwn ? 'self-end rounded-br bg-blue-tint' : 'self-start rounded-bl bg-card';
   return (
     <View testID="message" className={`max-w-[85%] gap-1 rounded-2xl px-3.5 py-2.5 ${side}`}>
       <View className="flex-row flex-wrap gap-x-2">
         <Text variant="caption" weight="semibold" color="body" className="shrink">
-          {sender ?? t('inbox.you')}
+          {isOwn ? t('inbox.you') : sender}
         </Text>
         <SentTime at={message.sentAt} />
       </View>
       <Text selectable>{message.body}</Text>
-      <SyncBadge resource="messages" id={message.id} />
+      {isOwn && <SyncBadge resource="messages" id={message.id} />}
     </View>
   );
 });
@@ -44,13 +46,8 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
     );
   }
   return (
-    <Screen title={name} scroll={false} footer={<ReplyBox latest={latest} />}>
-      <FlatList
-        {...body}
-        inverted
-        data={messages}
-        renderItem={({ item }) => <Bubble message={item} sender={item.fromUserId === user.id ? null : name} />}
-      />
+    <Screen title={name} scroll={false} footer={<ReplyBox key={threadId} latest={latest} />}>
+      <FlatList {...body} inverted data={messages} renderItem={({ item }) => <Bubble message={item} />} />
     </Screen>
   );
 }

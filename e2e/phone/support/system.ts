@@ -1,5 +1,5 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory cannot import */
-import { act } from '@testing-library/react-native';
+/* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory cannot import, and the app loads anew */
+import { act, screen } from '@testing-library/react-native';
 
 const fresh = () => ({
   permission: 'granted',
@@ -19,6 +19,7 @@ const fresh = () => ({
 const tapListeners = new Set();
 const linkListeners = new Set();
 const tasks = new Map();
+export const currentSession = () => require('../../../app/services/thisDevice').sessions.session;
 const tell = (listeners, event) => act(async () => [...listeners].forEach((listener) => listener(event)));
 
 /** The mocked phone's notifications, links, clipboard and background tasks. They outlive a restart of the app. */
@@ -35,7 +36,22 @@ export const system = {
     system.lastLink = url;
     await tell(linkListeners, { url });
   },
-  runBackgroundTask: () => tasks.get(system.registeredTask)(),
+  /** Ends the app's process. `phone.restart()` opens it again. */
+  async closeApp() {
+    screen.unmount();
+    await currentSession()?.close();
+  },
+  /** In the process of the app, which is open or in the background. */
+  runBackgroundTask(name = system.registeredTask) {
+    require('../../../app/services/backgroundPull');
+    return tasks.get(name)();
+  },
+  /** For a closed app the system loads the bundle, mounts nothing, and ends the process after the task. */
+  async wakeForBackgroundTask(name = system.registeredTask) {
+    globalThis.forgetAppModules();
+    await system.runBackgroundTask(name);
+    await currentSession()?.close();
+  },
 };
 
 beforeEach(() => {

@@ -24,6 +24,7 @@ export function ReplyBox({ latest }: { latest: Message }): ReactElement {
   return (
     <FormTextField
       multiline
+      compact
       control={control}
       name="body"
       testID="reply-body"

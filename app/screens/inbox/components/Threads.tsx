@@ -17,6 +17,7 @@ const ThreadCard = memo(function ThreadCard({ latest, hasUnread }: ThreadSummary
   const navigation = useNavigation();
   const user = useUser();
   const name = useColleagueName(correspondentOf(latest, user.id));
+  const isOwn = latest.fromUserId === user.id;
   const text = latest.body.slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ');
   return (
     <Card
@@ -42,9 +43,9 @@ const ThreadCard = memo(function ThreadCard({ latest, hasUnread }: ThreadSummary
         color={hasUnread ? 'text' : 'muted'}
         numberOfLines={2}
       >
-        {latest.fromUserId === user.id ? t('inbox.fromYou', { text }) : text}
+        {isOwn ? t('inbox.fromYou', { text }) : text}
       </Text>
-      <SyncBadge resource="messages" id={latest.id} />
+      {isOwn && <SyncBadge resource="messages" id={latest.id} />}
     </Card>
   );
 });

@@ -8,27 +8,27 @@ export function PushRows(): ReactElement {
   const { t } = useTranslation();
   const { permission, isWanted, setWanted, sendTest } = usePush();
   const isOn = isWanted && permission === 'granted';
-  const isDenied = permission === 'denied';
   return (
     <RowGroup title={t('settings.push.group')}>
-      <SwitchRow
-        testID="push-switch"
-        icon={isOn ? 'notifications-outline' : 'notifications-off-outline'}
-        title={t('settings.push.title')}
-        subtitle={permission && t(isOn ? 'settings.push.on' : 'settings.push.off')}
-        value={isOn}
-        onChange={setWanted}
-        disabled={isDenied}
-      />
-      {isOn && <Row testID="push-test" icon="paper-plane-outline" title={t('settings.push.test')} onPress={sendTest} />}
-      {isDenied && (
+      {permission === 'denied' ? (
         <Row
           testID="push-allow"
-          icon="open-outline"
-          title={t(openSystemSettings ? 'settings.push.allowInSystem' : 'settings.push.allowInBrowser')}
+          icon="notifications-off-outline"
+          title={t('settings.push.off')}
+          subtitle={t(openSystemSettings ? 'settings.push.allowInSystem' : 'settings.push.allowInBrowser')}
           onPress={openSystemSettings ? () => openSystemSettings?.().catch(toastError) : undefined}
         />
+      ) : (
+        <SwitchRow
+          testID="push-switch"
+          icon={isOn ? 'notifications-outline' : 'notifications-off-outline'}
+          title={t('settings.push.title')}
+          subtitle={permission && t(isOn ? 'settings.push.on' : 'settings.push.off')}
+          value={isOn}
+          onChange={setWanted}
+        />
       )}
+      {isOn && <Row testID="push-test" icon="paper-plane-outline" title={t('settings.push.test')} onPress={sendTest} />}
     </RowGroup>
   );
 }
