@@ -39,7 +39,7 @@ test('acceptance 11: nine hours on the first working day show 8:00, 9:00 and +1:
   await book(person, (await newYear.addProject('Website', 'Design')).work, '2027-01-01', 9 * HOUR);
   const device = await openBalance(newYear, person);
   await device.showsFigures('balance').toEqual(['8:00', '9:00', '+1:00']);
-  await device.button(/^Jan 9:00 of 8:00 to date \+1:00 Overtime/).waitFor();
+  await device.button(/^Jan \+1:00 9:00 of 8:00 to date Overtime/).waitFor();
   await device.button(/^Feb Target 160:00/).waitFor();
   await device.byId('balance-course').waitFor();
   expect(await device.accessFaults()).toEqual([]);
