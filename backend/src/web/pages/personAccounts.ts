@@ -26,7 +26,7 @@ export async function holidayCard(visit: Visit, user: User): Promise<Content> {
     form(visit, { id: 'holiday', values: { entitlement, carriedOver } }, (f) => [
       sideBySide(
         f.input('entitlement', `Entitlement ${year}`, { required: true, inputmode: 'decimal' }),
-        f.input('carriedOver', `Carried over from ${year - 1}`),
+        f.input('carriedOver', 'Carried over'),
       ),
       f.checkbox('lasting', `Use this entitlement in later years too, in place of ${usual}`),
       buttons(button('saveHoliday', 'Save holiday')),

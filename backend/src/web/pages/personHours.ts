@@ -5,9 +5,9 @@ import { changeHours } from '../../services/office/people';
 import { removeContract } from '../../services/office/terms';
 import type { Handlers, Visit } from '../page';
 import { button, buttons, foldedForm, form, sideBySide } from '../view/form';
-import { showDate } from '../view/format';
+import { joined, showDate } from '../view/format';
 import { html, type Content } from '../view/html';
-import { card, hint, table } from '../view/parts';
+import { card, hint, item, list } from '../view/parts';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'] as const;
 
@@ -19,18 +19,24 @@ function editable(seconds: number | null | undefined): string {
   return seconds % 60 === 0 ? formatDuration(seconds) : String(Number((seconds / HOUR_SECONDS).toFixed(4)));
 }
 
-const cellsOf = ({ secondsByWeekday }: Terms): string[] => [
-  formatDuration(secondsByWeekday.reduce((sum: number, seconds) => sum + (seconds ?? 0), 0)),
-  ...secondsByWeekday.map((seconds) => (seconds ? formatDuration(seconds) : '–')),
-];
+function termsRow({ from, secondsByWeekday }: Terms, hasStart: boolean): Content {
+  const week = formatDuration(secondsByWeekday.reduce((sum: number, seconds) => sum + (seconds ?? 0), 0));
+  const days = secondsByWeekday.map(
+    (seconds, at) => seconds !== null && `${WEEKDAYS[at]}\u00a0${formatDuration(seconds)}`,
+  );
+  return item({
+    title: hasStart ? `From ${showDate(from)}` : 'Every year',
+    figure: `${week} a week`,
+    detail: joined(...days),
+  });
+}
 
 export function hoursCard(visit: Visit, user: User): Content {
   const { start, terms } = workCalendar(user, []);
   const latest = Object.fromEntries(WEEKDAYS.map((day, at) => [day, editable(terms.at(-1)?.secondsByWeekday[at])]));
-  const rows = terms.map((each) => [start ? showDate(each.from) : 'Always', ...cellsOf(each)]);
   return card(
     'Working hours',
-    table('Working hours', ['From', 'Week', ...WEEKDAYS], rows),
+    list(terms.map((each) => termsRow(each, start !== null))),
     form(visit, { id: 'hours', values: latest }, (f) => [
       html`<div class="week">${WEEKDAYS.map((day) => f.input(day, day))}</div>`,
       sideBySide(f.date('from', 'New hours from', { required: true, hint: 'The days before it keep their target.' })),

@@ -131,7 +131,7 @@ export const receiptPage: Page = {
     },
     async submit(visit, sent) {
       await correct(visit, sent, 'submit');
-      return { notice: 'The receipt is submitted. The app will show it so.' };
+      return { notice: 'The receipt is submitted.' };
     },
     async discard({ backend, scope, id }) {
       await backend.write((tx) => finishReceipt(tx, scope, id, 'discard'));

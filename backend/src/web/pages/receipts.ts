@@ -38,7 +38,7 @@ export const receiptsPage: Page = {
         start: html`<img src="${receiptPath(receipt)}/image?size=thumb" alt="" loading="lazy" />`,
         title: receiptTitle(receipt),
         detail: joined(receipt.date ? showDate(receipt.date) : 'No date', owners?.get(receipt.userId)?.name),
-        end: html`<strong>${receiptAmount(receipt)}</strong>`,
+        figure: receiptAmount(receipt),
       }),
     );
     const empty = showsSubmitted

@@ -41,12 +41,16 @@ interface Item {
   detail?: Content;
   /** Makes the whole row a link. */
   to?: string;
+  /** Stands at the end of the title's line. */
+  figure?: string;
   start?: Content;
   end?: Content;
 }
 
-export function item({ title, detail, to, start, end }: Item): Html {
-  const text = html`<div class="grow"><strong>${title}</strong><small>${detail}</small></div>`;
+export function item({ title, detail, to, figure, start, end }: Item): Html {
+  const text = html`<div class="grow">
+    <strong>${title}</strong>${figure && html` <strong class="figure">${figure}</strong>`}<small>${detail}</small>
+  </div>`;
   const parts = [start, text, end ? html`<div class="end">${end}</div>` : null];
   return to ? html`<a class="item" href="${to}">${parts}</a>` : html`<div class="item wraps">${parts}</div>`;
 }

@@ -20,11 +20,12 @@ export const STYLESHEET = `
 @media (prefers-color-scheme:dark){:root{${variables(PALETTES.dark)}}}
 ${toneClasses.join('\n')}
 *{box-sizing:border-box}
-body{margin:0;background:var(--page);color:var(--body);font:16px/1.5 Inter,system-ui,sans-serif;
+body{margin:0;background:var(--page);color:var(--body);font:16px/1.5 Inter,-apple-system,"Segoe UI",Roboto,Arial,sans-serif;
   font-variant-numeric:tabular-nums;overflow-wrap:break-word}
 h1,h2,h3,strong{color:var(--text);font-weight:600}
 h1,h2,h3,p,dl,dd,ul{margin:0}
 h1{font-size:24px;font-weight:700;line-height:1.25}
+h1+p{margin-top:6px}
 h2{font-size:18px}
 a{color:var(--blue-text)}
 small,.hint{display:block;color:var(--muted);font-size:14px;font-weight:400}
@@ -35,10 +36,11 @@ body>header{background:var(--header);box-shadow:0 2px 3px #0000001a}
 .bar,.tabs,main{max-width:1080px;margin:0 auto;padding:0 16px}
 .bar{display:flex;align-items:center;justify-content:space-between;gap:16px;min-height:64px}
 .bar>div{min-width:0}
+.bar>form{flex:none}
 .bar strong,.bar small{display:block;overflow:hidden;text-overflow:ellipsis;white-space:nowrap;line-height:1.3}
 .tabs{display:flex;flex-wrap:wrap;gap:0 4px;padding-bottom:8px}
 main .tabs{margin:0;padding:0}
-.tabs a{padding:12px;border-radius:8px;color:var(--body);font-size:14px;font-weight:500;line-height:20px;text-decoration:none}
+.tabs a{padding:12px 10px;border-radius:8px;color:var(--body);font-size:14px;font-weight:500;line-height:20px;text-decoration:none}
 .tabs a:hover{background:var(--grey-tint)}
 .tabs a[aria-current]{background:var(--blue-solid);color:var(--onSolid)}
 main .tabs a[aria-current]{background:var(--blue-tint);color:var(--blue-text)}
@@ -70,6 +72,8 @@ main{padding-block:24px 48px}
 .item .grow{flex:1;min-width:0}
 .item.wraps .grow{flex-basis:240px}
 .item .end{text-align:right}
+.item .figure{float:right;margin-left:12px}
+.item small{clear:both}
 a.item::after{content:'›';color:var(--muted);font-size:24px}
 a.item:hover strong{color:var(--blue-text)}
 .item img{width:56px;height:56px;border-radius:8px;background:var(--inset);object-fit:cover;object-position:top}
