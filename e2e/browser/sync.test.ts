@@ -1,3 +1,4 @@
+import { photograph } from '../support/receiptPhotos';
 import { openDevice, startCompany } from './support';
 
 const company = await startCompany();
@@ -141,4 +142,30 @@ test("typed text is not dropped unasked, by the app's Back or the browser's", as
   await device.button('Discard').click();
   await device.byId('inbox-add').waitFor();
   expect(await device.byId('todo-title').count()).toBe(0);
+});
+
+test("a receipt's photo counts as unsynced, and its refusal leads from Today to the receipt", async () => {
+  const device = await openDevice(company, { as: await company.hire() });
+  const upload = /^POST \/receipts\/.*\/image/;
+  device.network.refuse(upload, 503, {});
+  await device.byId('tab-receipts').click();
+  const [chooser] = await Promise.all([device.page.waitForEvent('filechooser'), device.byId('receipt-scan').click()]);
+  await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: (await photograph()).bytes });
+  await device.byId('receipt-amount').fill('9.90');
+  await device.byId('receipt-date').fill('2026-03-04');
+  await device.byId('receipt-save').click();
+  await expect.poll(() => device.network.requests).toContain('POST /receipts');
+  await openSync(device);
+  await status(device).toBe('1 change is waiting to be sent');
+
+  device.network.heal();
+  device.network.refuse(upload, 415, { code: 'not_an_image', message: 'Not an image' });
+  await device.open('');
+  await device.byId('sync-notice').waitFor();
+  await device.screenshot('sync-notice');
+  await device.byId('sync-notice').click();
+  expect(await device.byId('refused-photo').textContent()).toContain('This file is not an image that can be read.');
+  await device.screenshot('sync-photo');
+  await device.button('Correct').click();
+  await device.byId('upload-refused').waitFor();
 });

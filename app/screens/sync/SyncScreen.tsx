@@ -5,16 +5,23 @@ import { Button, Screen, Text, useBodyProps } from '../../components';
 import { useSyncControls } from '../../hooks/useSync';
 import { ConflictCard } from './components/ConflictCard';
 import { RefusedCard } from './components/RefusedCard';
+import { RefusedPhotoCard } from './components/RefusedPhotoCard';
 import { SyncStatus } from './components/SyncStatus';
 import { useSyncOverview } from './useSyncOverview';
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
-  const { refused, conflicts } = useSyncOverview();
+  const { refused, refusedPhotos, conflicts } = useSyncOverview();
   const { syncNow } = useSyncControls();
   const body = useBodyProps({ onRefresh: syncNow, gap: 16 });
   // Only a round that the user asked for shows on the button, which would else flicker every half minute.
   const [isAsked, setIsAsked] = useState(false);
+
+  const cards = [
+    ...refused.map((change) => <RefusedCard key={`${change.resource}/${change.record.id}`} change={change} />),
+    ...refusedPhotos.map((photo) => <RefusedPhotoCard key={photo.name} photo={photo} />),
+    ...conflicts.map((conflict) => <ConflictCard key={conflict.id} conflict={conflict} />),
+  ];
 
   async function askToSync(): Promise<void> {
     setIsAsked(true);
@@ -30,11 +37,8 @@ export function SyncScreen(): ReactElement {
     >
       <FlatList
         {...body}
-        data={[...refused, ...conflicts]}
-        keyExtractor={(item) => ('refusal' in item ? `${item.resource}/${item.record.id}` : item.id)}
-        renderItem={({ item }) =>
-          'refusal' in item ? <RefusedCard change={item} /> : <ConflictCard conflict={item} />
-        }
+        data={cards}
+        renderItem={({ item }) => item}
         ListHeaderComponent={SyncStatus}
         ListFooterComponent={
           <Text variant="secondary" className="px-4 text-center">

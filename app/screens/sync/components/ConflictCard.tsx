@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { versionToTake } from '../../../../domain';
-import { Button, Card, Text } from '../../../components';
+import { Button } from '../../../components';
 import { toastError } from '../../../context/toast';
 import { useRecord } from '../../../hooks/useRecords';
 import { useSyncControls, type Conflict } from '../../../hooks/useSync';
-import { KindHeading, RecordVersion } from './RecordVersion';
+import { ProblemCard } from './ProblemCard';
+import { RecordVersion } from './RecordVersion';
 
 export function ConflictCard({ conflict }: { conflict: Conflict }): ReactElement {
   const { t } = useTranslation();
@@ -15,11 +16,7 @@ export function ConflictCard({ conflict }: { conflict: Conflict }): ReactElement
   const current = useRecord(resource, other.id);
   const ifTaken = { ...other, ...(current && versionToTake(resource, other, current)) };
   return (
-    <Card shape="tile" stripe="amber" className="gap-3" testID="conflict">
-      <View className="gap-0.5">
-        <KindHeading resource={resource} />
-        <Text variant="secondary">{t(`sync.conflict.${outcome}.why`)}</Text>
-      </View>
+    <ProblemCard resource={resource} tone="amber" testID="conflict" why={t(`sync.conflict.${outcome}.why`)}>
       {current && <RecordVersion resource={resource} record={current} caption={t('sync.conflict.current')} />}
       <RecordVersion resource={resource} record={ifTaken} caption={t(`sync.conflict.${outcome}.other`)} />
       <View className="flex-row flex-wrap gap-2">
@@ -39,6 +36,6 @@ export function ConflictCard({ conflict }: { conflict: Conflict }): ReactElement
           onPress={() => takeOther(conflict).catch(toastError)}
         />
       </View>
-    </Card>
+    </ProblemCard>
   );
 }

@@ -32,12 +32,3 @@ export function RecordVersion<R extends ResourceName>({
     </View>
   );
 }
-
-export function KindHeading({ resource }: { resource: ResourceName }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Text variant="strong" role="heading" aria-level={2}>
-      {t([`sync.kinds.${resource}` as 'sync.kinds.other', 'sync.kinds.other'])}
-    </Text>
-  );
-}

@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isLockedOut } from '../../../../domain';
-import { Button, Card, Text } from '../../../components';
+import { Button } from '../../../components';
 import { confirm } from '../../../context/confirm';
 import { toastError } from '../../../context/toast';
 import { useSyncControls } from '../../../hooks/useSync';
 import { faultText } from '../../../locales';
 import { useRecordKind } from '../useRecordKind';
 import type { RefusedChange } from '../useSyncOverview';
-import { KindHeading, RecordVersion } from './RecordVersion';
+import { ProblemCard } from './ProblemCard';
+import { RecordVersion } from './RecordVersion';
 
 export function RefusedCard({ change }: { change: RefusedChange }): ReactElement {
   const { t } = useTranslation();
@@ -27,13 +28,12 @@ export function RefusedCard({ change }: { change: RefusedChange }): ReactElement
   }
 
   return (
-    <Card shape="tile" stripe="red" className="gap-3" testID="refused-change">
-      <View className="gap-0.5">
-        <KindHeading resource={resource} />
-        <Text variant="secondary" color="red">
-          {t('sync.refusedBecause', { reason: faultText(refusal) })}
-        </Text>
-      </View>
+    <ProblemCard
+      resource={resource}
+      tone="red"
+      testID="refused-change"
+      why={t('sync.refusedBecause', { reason: faultText(refusal) })}
+    >
       <RecordVersion resource={resource} record={record} />
       <View className="flex-row flex-wrap gap-2">
         {canStillSync && open && !record.deleted && (
@@ -57,6 +57,6 @@ export function RefusedCard({ change }: { change: RefusedChange }): ReactElement
           onPress={askToDiscard}
         />
       </View>
-    </Card>
+    </ProblemCard>
   );
 }
