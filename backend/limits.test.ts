@@ -99,6 +99,8 @@ test('images of 50 megapixels, also in the forms that decode as a whole, and lar
 
   const tooLarge = await blank(8_000, 6_251).jpeg().toBuffer();
   expect(await upload(tooLarge)).toMatchObject(refusal(413, 'image_too_large'));
+  const strip = await blank(1_000_000, 1).png().toBuffer();
+  expect(await upload(strip)).toMatchObject(refusal(413, 'image_refused_size'));
   // The frame header is changed to claim 60,000 × 60,000 pixels.
   const claimsMore = await blank().jpeg().toBuffer();
   claimsMore.writeUInt32BE(0xea60_ea60, claimsMore.indexOf(Buffer.from([0xff, 0xc0])) + 5);

@@ -47,7 +47,7 @@ export interface Tables {
     change_id: string;
     conflict: string | null;
   };
-  receipt_images: { receipt_id: string; workspace_id: string; owner_id: string; thumb: Buffer; full: Buffer };
+  receipt_images: { resource: 'receipts'; receipt_id: string; thumb: Buffer; full: Buffer };
 }
 
 export type Database = Kysely<Tables>;

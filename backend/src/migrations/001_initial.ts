@@ -92,11 +92,11 @@ export async function up(db: Database): Promise<void> {
   const bytes = db.getExecutor().adapter instanceof PostgresAdapter ? 'bytea' : 'blob';
   await db.schema
     .createTable('receipt_images')
+    .addColumn('resource', 'text', required)
     .addColumn('receipt_id', 'text', key)
-    .addColumn('workspace_id', 'text', workspace)
-    .addColumn('owner_id', 'text', requiredAccount)
     .addColumn('thumb', bytes, required)
     .addColumn('full', bytes, required)
+    .addForeignKeyConstraint('receipt_images_receipt', ['resource', 'receipt_id'], 'records', ['resource', 'id'])
     .execute();
   await db.schema
     .createTable('server_state')

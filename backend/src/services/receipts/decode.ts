@@ -8,9 +8,10 @@ export interface ReceiptImages {
   thumb: Buffer;
 }
 
-const STORED_PIXELS = 12_000_000;
+const STORED_PIXELS = 8_000_000;
 const KEPT_AS_SENT_BYTES = 3_000_000;
-const JPEG_LONGEST_SIDE = 65_000;
+const MOST_WIDTH = 16_384;
+const MOST_HEIGHT = 65_000;
 const THUMB_SIDE = 480;
 
 async function open(input: string | Buffer): Promise<Sharp> {
@@ -27,12 +28,23 @@ async function open(input: string | Buffer): Promise<Sharp> {
 const isPlainJpeg = ({ format, exif, xmp, iptc, comments, space }: Metadata): boolean =>
   format === 'jpeg' && space !== 'cmyk' && !exif && !xmp && !iptc && !comments;
 
+/** Rows are decoded in wide strips and interlaced images as a whole, so some odd files would take gigabytes. */
+function fitsInMemory({ format, width, height, channels, depth, isProgressive }: Metadata): boolean {
+  if (width > MOST_WIDTH || height > MOST_HEIGHT) return false;
+  const samples = width * height * channels;
+  if (!isProgressive) return true;
+  return format === 'jpeg'
+    ? samples <= 3 * LIMITS.imagePixels
+    : samples * (depth === 'ushort' ? 2 : 1) <= 4 * LIMITS.imagePixels;
+}
+
 async function fullImage(source: string | Buffer): Promise<Buffer> {
   const image = await open(source);
   const metadata = await image.metadata();
   const { width, height } = metadata.autoOrient;
   if (width * height > LIMITS.imagePixels) throw new RuleError('image_too_large', 'image');
-  const scale = Math.min(1, Math.sqrt(STORED_PIXELS / (width * height)), JPEG_LONGEST_SIDE / Math.max(width, height));
+  if (!fitsInMemory(metadata)) throw new RuleError('image_refused_size', 'image');
+  const scale = Math.min(1, Math.sqrt(STORED_PIXELS / (width * height)));
   if (scale === 1 && isPlainJpeg(metadata)) {
     const asSent = Buffer.isBuffer(source) ? source : await readFile(source);
     if (asSent.length <= KEPT_AS_SENT_BYTES) return asSent;

@@ -20,7 +20,7 @@ export async function attachImage(tx: Tx, owner: Required<Scope>, id: string, im
   if (stored.remoteImageKey !== null) return stored;
   await tx.db
     .insertInto('receipt_images')
-    .values({ receipt_id: id, workspace_id: owner.workspaceId, owner_id: owner.userId, ...images })
+    .values({ resource: 'receipts', receipt_id: id, ...images })
     .execute();
   const remoteImageKey = createHash('sha256').update(id).update(images.full).digest('base64url');
   return saveRecord(tx, owner, 'receipts', { ...stored, state: 'pending_web', remoteImageKey }, stored);
