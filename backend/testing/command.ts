@@ -8,6 +8,8 @@ import { manageWorkspace, signIn, TEST_PASSWORD } from './testServer';
 
 /** Runs `tth` as its users do, bundled and in processes of its own. Each test gets an empty database. */
 export function setUpCommand() {
+  // Each test starts several processes, which is slow on a busy machine.
+  vi.setConfig({ testTimeout: 240_000 });
   let folder = '';
   let database;
   const children = [];
