@@ -10,12 +10,11 @@ import {
   type IsoDate,
   type Presence,
 } from '../../../../domain';
-import { Banner, Button, DateField } from '../../../components';
+import { Banner, Button, DateField, Sheet } from '../../../components';
 import { usePresenceForm } from '../../../hooks/time/usePresenceForm';
 import { useFormat } from '../../../hooks/useFormat';
 import { joined } from '../timeTexts';
 import { TimeInput } from './TimeInput';
-import { SessionSheet } from './SessionSheet';
 
 interface PresenceSheetProps {
   /** Null to add one on `date`. */
@@ -103,13 +102,13 @@ export function PresenceSheet(props: PresenceSheetProps): ReactElement {
   const { t } = useTranslation();
   const [isDirty, setIsDirty] = useState(false);
   return (
-    <SessionSheet
+    <Sheet
       visible
       title={t(props.presence ? 'time.working.correct' : 'time.working.add')}
       isDirty={isDirty}
       onClose={props.onClose}
     >
       <PresenceFields {...props} onDirty={setIsDirty} />
-    </SessionSheet>
+    </Sheet>
   );
 }

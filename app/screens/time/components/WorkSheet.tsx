@@ -2,11 +2,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { findWork, indexWork, type WorkChoice } from '../../../../domain';
-import { EmptyState, Icon, IconCircle, Loading, Text, Touchable } from '../../../components';
+import { EmptyState, Icon, IconCircle, Loading, Sheet, Text, Touchable } from '../../../components';
 import { useWorkChoices } from '../../../hooks/time/useWork';
 import { joined } from '../timeTexts';
 import { SearchBox } from './SearchBox';
-import { SessionSheet } from './SessionSheet';
 
 const RECENTS = 6;
 
@@ -87,8 +86,8 @@ export function WorkSheet({
   selectedTaskId,
 }: WorkListProps & { title: string; onClose: () => void }): ReactElement {
   return (
-    <SessionSheet visible title={title} scroll={false} onClose={onClose}>
+    <Sheet visible title={title} scroll={false} onClose={onClose}>
       <WorkList selectedTaskId={selectedTaskId} onPick={(choice) => (onClose(), onPick(choice))} />
-    </SessionSheet>
+    </Sheet>
   );
 }
