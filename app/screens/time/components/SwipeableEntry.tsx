@@ -1,7 +1,8 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Swipeable, { SwipeDirection, type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Platform, View } from 'react-native';
+// Its Reanimated successor mixes worklets with plain callbacks in this release, and reports that as an error on each row.
+import { Swipeable } from 'react-native-gesture-handler';
 import type { TimeEntry } from '../../../../domain';
 import { Icon, Text } from '../../../components';
 import { useEntryActions } from '../../../hooks/time/useEntryActions';
@@ -28,17 +29,18 @@ const KEEPS_SHADOW = { overflow: 'visible' } as const;
 
 /** Swipe right to copy, left to delete. Both ask before they act, and the editor offers them too. */
 export function SwipeableEntry({ entry, children }: { entry: TimeEntry; children: ReactNode }): ReactElement {
-  const row = useRef<SwipeableMethods>(null);
+  const row = useRef<Swipeable>(null);
   const { copy, remove } = useEntryActions();
 
-  async function act(direction: SwipeDirection): Promise<void> {
-    await (direction === SwipeDirection.RIGHT ? copy(entry) : remove(entry));
+  async function act(opened: 'left' | 'right'): Promise<void> {
+    await (opened === 'left' ? copy(entry) : remove(entry));
     row.current?.close();
   }
 
   return (
     <Swipeable
       ref={row}
+      useNativeAnimations={Platform.OS !== 'web'}
       overshootLeft={false}
       overshootRight={false}
       containerStyle={KEEPS_SHADOW}
