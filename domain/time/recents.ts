@@ -1,14 +1,23 @@
-import type { Instant, IsoDate } from '../dates';
+import type { IsoDate } from '../dates';
 import type { Project, Task, TimeEntry } from '../records';
+import { msAt } from '../zone';
 import type { Work } from './timer';
 
-const usedAt = (entry: TimeEntry): Instant => entry.startedAt ?? entry.lastRun?.from ?? entry.updatedAt;
+const descending = <T>(a: T, b: T): number => (a < b ? 1 : a > b ? -1 : 0);
 
-const descending = (a: string, b: string): number => (a < b ? 1 : a > b ? -1 : 0);
+function endedAt({ startedAt, date, endTime, lastRun, updatedAt }: TimeEntry, zone?: string): number {
+  if (startedAt !== null) return Infinity;
+  return zone && endTime ? msAt(date, endTime, zone) : Date.parse(lastRun?.to ?? updatedAt);
+}
 
-/** The latest day first, and within a day what was started or saved last. */
-export const newestFirst = (entries: readonly TimeEntry[]): TimeEntry[] =>
-  [...entries].sort((a, b) => descending(a.date, b.date) || descending(usedAt(a), usedAt(b)) || descending(a.id, b.id));
+/** The latest day first, and within a day what was stopped or saved last. With `zone`, typed ends count too. */
+export const newestFirst = (entries: readonly TimeEntry[], zone?: string): TimeEntry[] =>
+  entries
+    .map((entry) => ({ entry, at: endedAt(entry, zone) }))
+    .sort(
+      (a, b) => descending(a.entry.date, b.entry.date) || descending(a.at, b.at) || descending(a.entry.id, b.entry.id),
+    )
+    .map(({ entry }) => entry);
 
 /** The ids of the tasks worked on up to `today`, the latest first. A task belongs to one project, so it names the pair. */
 export const recentTaskIds = (entries: readonly TimeEntry[], today: IsoDate): string[] => [

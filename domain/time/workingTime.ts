@@ -2,7 +2,6 @@ import { addDays, type IsoDate } from '../dates';
 import type { EntryDraft, PresenceDraft } from '../records';
 import { msAt, type Moment } from '../zone';
 import { countedRun } from './editing';
-import { wholeMinutes } from './format';
 import { endPresence, isOpen, presenceEnd, presenceStart, zoneOf } from './presence';
 import { elapsedSeconds } from './timer';
 
@@ -77,5 +76,9 @@ export function unbookedSeconds(
     daySeconds(date, entries, moment.now) -
     secondsPastMidnight(date, entries, moment) +
     secondsPastMidnight(addDays(date, -1), entries, moment);
-  return wholeMinutes(Math.max(0, presentSeconds(presencesSoFar(date, presences, moment), moment.zone) - booked));
+  // Rounded as it is shown, so that present, booked and unbooked add up on the screen.
+  return Math.max(
+    0,
+    presentSeconds(presencesSoFar(date, presences, moment), moment.zone) - Math.round(booked / 60) * 60,
+  );
 }

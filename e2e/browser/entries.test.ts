@@ -149,11 +149,21 @@ test('the week pages across the year, jumps to any date, and search reaches all 
   await device.button('Next week').click();
   await device.byText('Week 1').waitFor();
 
+  await device.byId('back-to-today').click();
   await device.byId('open-search').click();
   await device.byId('entry-search').fill('koln müller');
   await textOf(device, 'search-summary').toEqual(['1 entry · 1:00']);
   await device.byId('entry').filter({ hasText: 'Site visit in Köln' }).waitFor();
   expect(await device.accessFaults()).toEqual([]);
+});
+
+test('a jump to the end of a full week scrolls to that day', async () => {
+  const person = await begin();
+  const book = (_, n) => person.book({ date: `2027-02-0${1 + (n % 7)}` });
+  await Promise.all(Array.from({ length: 42 }, book));
+  const device = await openDevice(company, { as: person });
+  await device.open('week?date=2027-02-07');
+  await expect.poll(async () => (await device.byId('total-2027-02-07').boundingBox()).y).toBeLessThan(300);
 });
 
 test('among 500 projects, recents come first and a search finds the rest', async () => {

@@ -61,6 +61,7 @@ test('clock in, run a timer offline, restart, reconnect, and see the same on a s
   await expect.poll(person.presences).toHaveLength(1);
 
   await device.restart();
+  await device.byId('clock-button').waitFor();
   await device.setOffline(true);
   await startTimerOn(device, 'Website');
   await device.passTime(20 * MINUTE);
@@ -100,6 +101,27 @@ test('the clock state, the timer, the total and the first entry show without scr
   await device.byId('clock-pulse').waitFor();
   await device.page.emulateMedia({ reducedMotion: 'reduce' });
   await countOf(device, 'clock-pulse').toBe(0);
+});
+
+test('Today reads only this month and the one before, whatever the history', async () => {
+  const person = await begin();
+  for (const date of ['2025-06-02', '2026-12-01', '2027-01-04', '2027-02-01', TODAY]) await person.book({ date });
+  const device = await openDevice(company, { as: person });
+  await device.byId('entry').waitFor();
+  await device.page.addInitScript(() => {
+    const { get } = IDBObjectStore.prototype;
+    window.keysRead = [];
+    IDBObjectStore.prototype.get = function (key) {
+      window.keysRead.push(key);
+      return get.call(this, key);
+    };
+  });
+  await device.restart();
+  await device.byId('quick-start').click();
+  await device.byId('running-timer').waitFor();
+  await device.byId('balance-tile-difference').waitFor();
+  const keys = await device.page.evaluate('keysRead');
+  expect(keys.flatMap((key) => key.split('time-entries/shelf/').slice(1)).sort()).toEqual(['2027-02', '2027-03']);
 });
 
 test('an entry is continued in one tap, and its start can be moved back', async () => {

@@ -10,7 +10,7 @@ beforeAll(async () => ({ company, site, audit, begin } = await startWorkday()));
 afterAll(() => company.close());
 
 const shows = (id, text) => waitFor(() => expect(screen.getByTestId(id)).toHaveTextContent(text));
-const badges = (count) => waitFor(() => expect(screen.queryAllByTestId('pending-sync')).toHaveLength(count));
+const badges = (count) => waitFor(() => expect(screen.queryAllByTestId('pending-sync').length).toBe(count));
 const onServer = (list, expected) => waitFor(async () => expect(await list()).toMatchObject(expected));
 
 async function choose(project) {

@@ -72,7 +72,8 @@ export function useEndReview(record: TimeEntry | Presence): EndReview | undefine
   }
 
   const run = runOf(record);
-  const stop = run?.to ?? null;
+  // Another device's clock may put the stop a little ahead of this one's.
+  const stop = run?.to ? Math.min(run.to, moment.now) : null;
   // Where the day could not hold the run, keeping it would drop time, so its real stop is offered instead.
   const wasHeld = run !== null && stop !== null && stop > run.from && !countedRun(record, moment.now);
   const last: EndOption = record.startedAt
@@ -83,10 +84,7 @@ export function useEndReview(record: TimeEntry | Presence): EndReview | undefine
     zone: moment.zone,
     options: [...likelyTimerEnds(record, around, moment), last],
     kept: record,
-    sharesFor: (end) =>
-      endRunAt(record, end, records.entries, { ...moment, now: Math.max(moment.now, stop ?? 0) }).filter(
-        ({ deleted }) => !deleted,
-      ),
+    sharesFor: (end) => endRunAt(record, end, records.entries, moment).filter(({ deleted }) => !deleted),
     settle: (end) => settleEntry(record, end),
   };
 }

@@ -140,7 +140,7 @@ export const time: Translation<typeof english> = {
   },
   unbooked: {
     short: '{{duration}} nicht gebucht',
-    message: '{{duration}} Ihrer Anwesenheit stehen in keinem Eintrag.',
+    message: '{{duration}} Anwesenheit ist noch nicht gebucht.',
     book: '{{duration}} buchen',
   },
   forgot: {

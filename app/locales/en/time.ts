@@ -137,13 +137,13 @@ export const time = {
   },
   unbooked: {
     short: '{{duration}} not booked',
-    message: 'You were present for {{duration}} that no entry covers.',
+    message: '{{duration}} present is not booked yet.',
     book: 'Book {{duration}}',
   },
   forgot: {
     timer: {
       title: 'Forgot to stop?',
-      message: 'Your timer has been running for more than 10 hours.',
+      message: 'Your timer has run for over 10 hours.',
       reviewTitle: 'When did you stop?',
       end_unknown: 'The timer of {{date}} ran unusually long, or longer than that day can hold.',
       second_run: 'The timer of {{date}} was ended when one started on another device.',

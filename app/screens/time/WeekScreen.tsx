@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import {
@@ -29,26 +29,35 @@ function useWeek(monday: IsoDate): Day[] | undefined {
   const dates = useMemo(() => eachDay(monday, addDays(monday, 6)), [monday]);
   const entries = useRecords('time-entries', [...new Set(dates.map(monthOf))]);
   usePreload('time-entries', [monthOf(addDays(monday, -7)), monthOf(addDays(monday, 13))]);
+  const { zone } = useDay();
   const targets = useDayTargets(dates);
   return (
     entries &&
-    targets?.map((target) => ({ target, entries: newestFirst(entries.filter(({ date }) => date === target.date)) }))
+    targets?.map((target) => ({
+      target,
+      entries: newestFirst(
+        entries.filter(({ date }) => date === target.date),
+        zone,
+      ),
+    }))
   );
 }
 
-/** Scrolls to a day, also one that the list has yet to lay out. */
+const LAYOUT_MS = 100;
+
+/** Scrolls to the wanted day, once the list has laid it out, or else to the top. */
 function useDayScroll(wanted: { date: IsoDate; scroll: boolean }, isReady: boolean) {
   const list = useRef<FlatList<Day>>(null);
-  const retry = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const scrollTo = (index: number): void => list.current?.scrollToIndex({ index, viewOffset: 8 });
-  const later = (index: number): void => void (retry.current = setTimeout(() => scrollTo(index), 100));
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const scrollSoon = useCallback(({ index }: { index: number }) => {
+    timer.current = setTimeout(() => list.current?.scrollToIndex({ index, viewOffset: 8 }), LAYOUT_MS);
+  }, []);
   useEffect(() => {
-    if (isReady && wanted.scroll) later(weekdayOf(wanted.date));
+    if (isReady && wanted.scroll) scrollSoon({ index: weekdayOf(wanted.date) });
     else list.current?.scrollToOffset({ offset: 0, animated: false });
-    return () => clearTimeout(retry.current);
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- `later` reads only refs
-  }, [wanted, isReady]);
-  return { ref: list, onScrollToIndexFailed: ({ index }: { index: number }) => later(index) };
+    return () => clearTimeout(timer.current);
+  }, [wanted, isReady, scrollSoon]);
+  return { ref: list, onScrollToIndexFailed: scrollSoon };
 }
 
 export function WeekScreen({ route, navigation }: ScreenProps<'Week'>): ReactElement {

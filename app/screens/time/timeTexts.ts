@@ -40,5 +40,7 @@ const MOST_DAYS_NAMED = 4;
 /** How a run that spans days is shared out among them. */
 export function splitText(format: Format, shares: readonly DayShare[]): string {
   if (shares.length > MOST_DAYS_NAMED) return i18n.t('time.forgot.splitOverDays', { days: shares.length });
-  return shares.map(({ date, seconds }) => `${format.date(date, 'weekday')} ${formatDuration(seconds)}`).join(' + ');
+  return shares
+    .map(({ date, seconds }) => `${format.date(date, 'weekday')}\u00a0${formatDuration(seconds)}`)
+    .join(' + ');
 }

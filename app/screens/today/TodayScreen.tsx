@@ -50,7 +50,7 @@ export function TodayScreen(): ReactElement {
       leading={<Logo size={40} />}
       action={
         <IconButton
-          icon="calendar-outline"
+          icon="calendar-number-outline"
           tone="blue"
           label={t('time.week.open')}
           testID="open-week"

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 // Its Reanimated successor mixes worklets with plain callbacks in this release, and reports that as an error on each row.
@@ -30,6 +30,8 @@ const KEEPS_SHADOW = { overflow: 'visible' } as const;
 /** Swipe right to copy, left to delete. Both ask before they act, and the editor offers them too. */
 export function SwipeableEntry({ entry, children }: { entry: TimeEntry; children: ReactNode }): ReactElement {
   const row = useRef<Swipeable>(null);
+  // In a browser, letting go of a dragged row would otherwise count as a click on it.
+  const [isDragged, setIsDragged] = useState(false);
   const { copy, remove } = useEntryActions();
 
   async function act(opened: 'left' | 'right'): Promise<void> {
@@ -46,9 +48,13 @@ export function SwipeableEntry({ entry, children }: { entry: TimeEntry; children
       containerStyle={KEEPS_SHADOW}
       renderLeftActions={renderCopy}
       renderRightActions={renderDelete}
+      onSwipeableOpenStartDrag={() => setIsDragged(true)}
       onSwipeableWillOpen={act}
+      onSwipeableWillClose={() => setIsDragged(false)}
     >
-      {children}
+      <View collapsable={false} pointerEvents={isDragged ? 'none' : 'auto'}>
+        {children}
+      </View>
     </Swipeable>
   );
 }

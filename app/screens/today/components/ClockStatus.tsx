@@ -7,7 +7,7 @@ import { Icon, IconCircle, SyncBadge, Text, Touchable } from '../../../component
 import { useDay, useNow } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { useUnsynced } from '../../../hooks/useSync';
-import { clockOn, clockRange } from '../../time/timeTexts';
+import { clockOn, clockRange, joined } from '../../time/timeTexts';
 
 /** Whether the user is clocked in, and for how long today. It leads to the day's working time. */
 export function ClockStatus({ presences = [], open }: { presences?: Presence[]; open?: Presence }): ReactElement {
@@ -47,7 +47,12 @@ export function ClockStatus({ presences = [], open }: { presences?: Presence[]; 
         </View>
         {earlierUnsynced.map((presence) => (
           <View key={presence.id} className="mt-1 flex-row flex-wrap items-center gap-x-2">
-            <Text variant="secondary">{clockRange(format, presence.from, presence.to)}</Text>
+            <Text variant="secondary">
+              {joined(
+                presence.date !== today && format.date(presence.date, 'weekday'),
+                clockRange(format, presence.from, presence.to),
+              )}
+            </Text>
             <SyncBadge resource="presence" id={presence.id} />
           </View>
         ))}

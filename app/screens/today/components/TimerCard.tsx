@@ -16,7 +16,7 @@ const FRAME = 'min-h-[92px] flex-row items-center gap-3 px-4 py-2.5';
 function Stopwatch({ entry }: { entry: TimeEntry }): ReactElement {
   return (
     <Text variant="title" color="blue" tabular testID="timer-elapsed">
-      {formatStopwatch(useLiveSeconds([entry]))}
+      {formatStopwatch(useLiveSeconds([entry], 1_000))}
     </Text>
   );
 }

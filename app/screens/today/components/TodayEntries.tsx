@@ -36,10 +36,13 @@ function BookButton({ entries, presences }: DayRecords): ReactElement | null {
 
 export function TodayEntries(records: DayRecords): ReactElement {
   const { t } = useTranslation();
-  const { today } = useDay();
+  const { today, zone } = useDay();
   const { resume } = useTimerControls();
-  const isTiming = useRunningEntry() !== undefined;
-  const stopped = newestFirst(records.entries.filter((entry) => entry.date === today && !isRunning(entry)));
+  const isTiming = useRunningEntry()?.date === today;
+  const stopped = newestFirst(
+    records.entries.filter((entry) => entry.date === today && !isRunning(entry)),
+    zone,
+  );
   return (
     <View className="gap-2">
       <SectionHeading title={t('time.today.entries')}>
