@@ -139,3 +139,22 @@ it.each([
   await act(right, changeEntry(entry, { description: 'right clock' }));
   expect(await user.api.list('time-entries')).toMatchObject([{ description: 'right clock' }]);
 });
+
+it("lets a real stop beat the server's guess even when an edit came between them", async () => {
+  const { at, phone, user, work } = await startRig();
+  const [stopper, editor] = [await phone(), await phone()];
+  const entry = await act(stopper, startWork(work));
+  await editor.session.flush();
+  stopper.network = offline;
+  at('09:00');
+  await act(stopper, stopWork);
+  at('10:00');
+  await act(editor, changeEntry(entry, { description: 'Workshop' }));
+  at('11:00');
+  const next = { ...work, id: 'next', date: entry.date, seconds: 0, startedAt: '2027-03-01T10:00:00.000Z' };
+  await user.api.must('post', '/time-entries', next);
+  await reconnect(stopper);
+
+  const stopped = (await user.api.list('time-entries')).find(({ id }) => id === entry.id);
+  expect(stopped).toMatchObject({ seconds: HOUR, description: 'Workshop', needsReview: false });
+});

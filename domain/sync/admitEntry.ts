@@ -44,12 +44,21 @@ function isStop(write: EntryWrite): boolean {
   return reportsNewRun(write) || (!!stored && (isRunning(stored) || stored.reviewReason === 'second_run'));
 }
 
+/** The run that no user has ended yet: it is still going, or its end is only the server's guess. */
+function unendedRun(entry: EntryDraft): { from: Instant; secondsBefore: number } | null {
+  if (entry.deleted) return null;
+  if (entry.startedAt !== null) return { from: entry.startedAt, secondsBefore: entry.seconds };
+  return entry.reviewReason === 'second_run' ? entry.lastRun : null;
+}
+
 /** An edit made while the timer ran does not undo a stop that merely reaches the server after it. */
 function admitLateStop(write: EntryWrite): Admission<EntryDraft> | null {
   const { stored, neighbours } = write;
-  if (!stored || stored.startedAt === null || stored.deleted || !isStop(write)) return null;
+  const run = stored && unendedRun(stored);
+  if (!run || !isStop(write) || write.sent.reviewReason === 'second_run') return null;
   const sent = withRunEnd(write);
-  if (sent.seconds <= stored.seconds || (sent.lastRun?.to ?? '') < stored.startedAt) return null;
+  const endedAt = write.sent.lastRun?.to ?? write.sentAt;
+  if (sent.seconds <= run.secondsBefore || endedAt < run.from) return null;
   return { record: holdWithinDay(withTimingOf(stored, sent), neighbours), adjusted: true, alsoChanged: [] };
 }
 

@@ -60,7 +60,8 @@ export function admitPresence({ sent, stored, verdict, open, today }: PresenceWr
   const clocksOut = !!stored && sent.to !== null && (isOpen(stored) || stored.reviewReason === 'second_run');
   if (!verdict.wins) {
     // An edit made while clocked in does not undo a clock-out that merely arrives after it.
-    const isLateClockOut = clocksOut && isOpen(stored) && sent.date === stored.date && !sent.deleted;
+    const isLateClockOut =
+      clocksOut && !stored.deleted && !sent.deleted && sent.date === stored.date && sent.reviewReason !== 'second_run';
     return isLateClockOut ? { ...admitClockOut(withEndOf(stored, sent)), adjusted: true } : null;
   }
   if (stored && !isOpen(stored) && isOpen(sent) && !verdict.sawStored) {
