@@ -45,10 +45,10 @@ export function useReceiptList(filter: ReceiptFilter): ReceiptList {
   };
 }
 
-/** The last one used, else the locale's. Undefined while that is being looked up. */
-export function useUsualCurrency(locale: string): string | undefined {
+/** The last one used, else the locale's. */
+export function useUsualCurrency(locale: string): string {
   const recent = useRecords('receipts', useShelves('receipts').slice(-2));
-  return recent && (newestFirst(recent)[0]?.currency ?? defaultCurrency(locale));
+  return newestFirst(recent ?? [])[0]?.currency ?? defaultCurrency(locale);
 }
 
 /** Looks among the receipts that were scanned soon after this one's date, or lately. */

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import type { Worker } from 'tesseract.js';
+import type { Word, Worker } from 'tesseract.js';
 import { flattenLight, measurePrint, type Crop, type GreyImage, type Size } from '../../domain';
 import { drawGrey, loadImage, withinPixels } from './browserCanvas';
 import type { Photo, TextRecognizer } from './photo';
@@ -61,6 +61,9 @@ async function cleanCopy(photo: Photo, crop: Crop, pass: (typeof PASSES)[number]
   return flattenLight(level, Math.round(pass.letterHeight / 3));
 }
 
+/** The paper's edges and creases come out as doubtful scraps of a letter or two. */
+const isPrint = ({ text, confidence }: Word): boolean => confidence > 50 || /\d|[€£$¥]|\w{3}/.test(text);
+
 export const textRecognizer: TextRecognizer = {
   passes: PASSES.length,
   prepare: () => void engine().catch(() => undefined),
@@ -73,8 +76,11 @@ export const textRecognizer: TextRecognizer = {
       const { data } = await worker.recognize(greymap, {}, { blocks: true, text: false });
       const lines = (data.blocks ?? []).flatMap((block) => block.paragraphs).flatMap((paragraph) => paragraph.lines);
       return {
-        lines: lines.map(({ text, bbox: { x0, y0, x1, y1 } }) => ({
-          text: text.trim(),
+        lines: lines.map(({ words, bbox: { x0, y0, x1, y1 } }) => ({
+          text: words
+            .filter(isPrint)
+            .map(({ text }) => text)
+            .join(' '),
           frame: { left: x0, top: y0, width: x1 - x0, height: y1 - y0 },
         })),
       };

@@ -57,6 +57,7 @@ export class PhotoDesk {
       const photo = this.own(await openPhoto(await uri));
       const crop = await locateReceipt(photo);
       this.isCropChosen = false;
+      this.state.setState({ suggestion: null });
       this.change(photo, crop);
     });
   }
@@ -75,9 +76,10 @@ export class PhotoDesk {
     if (photo) this.change(photo, crop);
   };
 
+  whenOpen = (): Promise<unknown> => this.opening;
+
   /** Resolves when the reading has ended, or has taken too long to wait for. */
   async whenRead(): Promise<void> {
-    await this.opening;
     if (this.state.getState().reading !== 'running') return;
     await new Promise<void>((resolve) => {
       const finish = (): void => (clearTimeout(timer), stopListening(), resolve());

@@ -70,7 +70,7 @@ export class UnsentImages {
         await this.removeFiles(own).catch(() => undefined);
       } else if (receipt) {
         await this.removeFiles(own.slice(0, -1)).catch(() => undefined);
-        images.push({ id, name, ...(await this.statusOf(name)) });
+        images.push({ id, name, ...(receipt.deleted ? { status: 'waiting' } : await this.statusOf(name)) });
       } else {
         images.push({ id, name, status: receipt === null ? 'unsaved' : 'waiting' });
       }

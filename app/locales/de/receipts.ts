@@ -78,7 +78,7 @@ export const receipts: Translation<typeof english> = {
     currency: 'Währung',
     date: 'Datum',
     title: 'Titel',
-    titleExample: 'Taxi zum Kunden',
+    titleExample: 'Wofür war es?',
     project: 'Projekt',
     note: 'Notiz',
     today: 'Heute',

@@ -74,7 +74,7 @@ export const receipts = {
     currency: 'Currency',
     date: 'Date',
     title: 'Title',
-    titleExample: 'Taxi to the customer',
+    titleExample: 'What was it for?',
     project: 'Project',
     note: 'Note',
     today: 'Today',

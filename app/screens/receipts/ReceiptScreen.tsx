@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Loading, Screen } from '../../components';
-import { useFormat } from '../../hooks/useFormat';
 import { useUnsentImage, useUploadProgress } from '../../hooks/useReceiptImages';
-import { useUsualCurrency } from '../../hooks/useReceiptLists';
 import { useRecord } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/feature';
 import { LockedReceipt } from './components/LockedReceipt';
@@ -16,17 +14,16 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
   const status = useUnsentImage(id)?.status;
   const isSending = useUploadProgress(id) !== null;
   const receipt = useRecord('receipts', status === 'unsaved' ? undefined : id);
-  const usualCurrency = useUsualCurrency(useFormat().locale);
-  const currency = receipt?.currency ?? usualCurrency;
 
   if (receipt && !receipt.deleted && (receipt.state !== 'draft' || isSending || status === 'unknown')) {
-    return <LockedReceipt receipt={receipt} />;
+    return <LockedReceipt key={id} receipt={receipt} />;
   }
-  const exists = status === 'unsaved' || (receipt && !receipt.deleted);
-  if (exists && currency) return <ReceiptForm id={id} draft={receipt ?? undefined} currency={currency} />;
+  if (status === 'unsaved' || (receipt && !receipt.deleted)) {
+    return <ReceiptForm key={id} id={id} draft={receipt ?? undefined} />;
+  }
   return (
     <Screen title={t('receipts.one')}>
-      {exists || receipt === undefined ? <Loading /> : <EmptyState icon="receipt-outline" title={t('receipts.gone')} />}
+      {receipt === undefined ? <Loading /> : <EmptyState icon="receipt-outline" title={t('receipts.gone')} />}
     </Screen>
   );
 }

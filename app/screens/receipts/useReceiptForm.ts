@@ -1,7 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
-import { readReceiptForm, type Reader, type ReceiptFields, type TypedReceipt } from '../../../domain';
-import type { PhotoDesk } from '../../hooks/usePhotoDesk';
+import { readReceiptForm, type Reader, type Receipt, type ReceiptFields, type TypedReceipt } from '../../../domain';
+import type { DeskState, PhotoDesk } from '../../hooks/usePhotoDesk';
+import { useUsualCurrency } from '../../hooks/useReceiptLists';
 import { faultText } from '../../locales';
 
 export type FieldName = keyof ReceiptFields;
@@ -15,14 +16,15 @@ export interface ReceiptFormState extends UseFormReturn<TypedReceipt, unknown, R
 }
 
 /** The form's fields, filled by each reading of the photo except where the user has spoken. */
-export function useReceiptForm(
-  desk: PhotoDesk,
-  initial: TypedReceipt,
-  isNew: boolean,
-  reader: Reader,
-): ReceiptFormState {
+export function useReceiptForm(desk: PhotoDesk, draft: Receipt | undefined, reader: Reader): ReceiptFormState {
+  const usualCurrency = useUsualCurrency(reader.locale);
   const form = useForm<TypedReceipt, unknown, ReceiptFields>({
-    defaultValues: initial,
+    defaultValues: {
+      title: draft?.title ?? '',
+      date: draft?.date ?? '',
+      amount: draft?.amount ?? '',
+      currency: draft?.currency ?? usualCurrency,
+    },
     resolver(typed) {
       const { fields, refusals } = readReceiptForm(typed, reader);
       const errors: FieldErrors<TypedReceipt> = Object.fromEntries(
@@ -32,23 +34,21 @@ export function useReceiptForm(
     },
   });
   const { setValue, clearErrors } = form;
-  const claimed = useRef(new Set(isNew ? [] : FIELD_NAMES.filter((name) => initial[name])));
+  const claimed = useRef(new Set(FIELD_NAMES.filter((name) => draft?.[name])));
   const focused = useRef<FieldName | null>(null);
-  const defaults = useRef(initial);
 
-  useEffect(
-    () =>
-      desk.state.subscribe(({ suggestion }, before) => {
-        if (!suggestion || suggestion === before.suggestion) return;
-        for (const name of FIELD_NAMES) {
-          if (claimed.current.has(name) || focused.current === name) continue;
-          // Also where nothing was found: what an earlier photo said does not belong to this one.
-          setValue(name, suggestion[name] ?? defaults.current[name]);
-          clearErrors(name);
-        }
-      }),
-    [desk, setValue, clearErrors],
-  );
+  useEffect(() => {
+    function fill({ suggestion }: DeskState): void {
+      for (const name of FIELD_NAMES) {
+        if (claimed.current.has(name) || focused.current === name) continue;
+        // Also where nothing was found: what an earlier photo said does not belong to this one.
+        setValue(name, suggestion?.[name] ?? (name === 'currency' ? usualCurrency : ''));
+        clearErrors(name);
+      }
+    }
+    fill(desk.state.getState());
+    return desk.state.subscribe((now, before) => now.suggestion !== before.suggestion && fill(now));
+  }, [desk, usualCurrency, setValue, clearErrors]);
 
   return {
     ...form,

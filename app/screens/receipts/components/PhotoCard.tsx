@@ -57,19 +57,20 @@ function ReadingStatus({ desk }: { desk: PhotoDesk }): ReactElement {
 interface PhotoCardProps {
   desk: PhotoDesk;
   isNew: boolean;
+  isSaving: boolean;
   lack: 'elsewhere' | 'broken' | null;
   onRetake: (source: PhotoSource) => void;
 }
 
-export function PhotoCard({ desk, isNew, lack, onRetake }: PhotoCardProps): ReactElement {
+export function PhotoCard({ desk, isNew, isSaving, lack, onRetake }: PhotoCardProps): ReactElement {
   const { t } = useTranslation();
   const photo = useDesk(desk, (state) => state.photo);
   const crop = useDesk(desk, (state) => state.crop);
-  const isOpening = useDesk(desk, (state) => state.isOpening);
+  const isBusy = useDesk(desk, (state) => state.isOpening) || isSaving;
   const isChanged = useDesk(desk, (state) => state.isChanged);
   const isCameraRefused = useIsCameraRefused();
   const [isCropping, setIsCropping] = useState(false);
-  const isUnready = isOpening || !photo;
+  const isUnready = isBusy || !photo;
 
   return (
     <Card shape="tile" padded={false} className="gap-3 p-3">
@@ -94,7 +95,7 @@ export function PhotoCard({ desk, isNew, lack, onRetake }: PhotoCardProps): Reac
             testID="receipt-retake"
             icon={isCameraRefused ? 'images-outline' : 'camera-outline'}
             label={t(isCameraRefused ? 'receipts.photo.replace' : 'receipts.photo.retake')}
-            disabled={isOpening}
+            disabled={isBusy}
             onPress={() => onRetake(isCameraRefused ? 'library' : 'camera')}
           />
         </View>

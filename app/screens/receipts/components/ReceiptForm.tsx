@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import type { Receipt, ReceiptFields, TypedReceipt } from '../../../../domain';
+import type { Receipt, ReceiptFields } from '../../../../domain';
 import { Button, IconButton, Screen } from '../../../components';
 import { confirm } from '../../../context/confirm';
 import { toastError } from '../../../context/toast';
@@ -24,10 +24,9 @@ interface ReceiptFormProps {
   id: string;
   /** Left out for a scan that is not saved yet. */
   draft?: Receipt;
-  currency: string;
 }
 
-export function ReceiptForm({ id, draft, currency }: ReceiptFormProps): ReactElement {
+export function ReceiptForm({ id, draft }: ReceiptFormProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -37,15 +36,9 @@ export function ReceiptForm({ id, draft, currency }: ReceiptFormProps): ReactEle
   const [original] = useState(draft);
   const isNew = !original;
   const { desk, lack, retake } = usePhotoDesk(id, isNew, reader);
-  const typed: TypedReceipt = {
-    title: original?.title ?? '',
-    date: original?.date ?? '',
-    amount: original?.amount ?? '',
-    currency,
-  };
-  const form = useReceiptForm(desk, typed, isNew, reader);
+  const form = useReceiptForm(desk, original, reader);
   const [hasTyped, setHasTyped] = useState(false);
-  /** A draft's new photo, which is an unsaved scan of its own until the draft is saved. */
+  /** A retaken photo is an unsaved scan of its own until this form is saved, so that neither photo can be lost. */
   const [retakeId, setRetakeId] = useState<string | null>(null);
   const [saving, setSaving] = useState<'close' | 'next' | 'done' | null>(null);
   const isPhotoChanged = useDesk(desk, ({ isChanged }) => isChanged);
@@ -54,13 +47,13 @@ export function ReceiptForm({ id, draft, currency }: ReceiptFormProps): ReactEle
   const leave = useLeaveGuard(isDirty);
   useUploadHold(id, isDirty && saving !== 'done');
 
+  const dropRetake = (): void => void (retakeId && actions.discardScan(retakeId).catch(toastError));
+
   async function replacePhoto(source: PhotoSource): Promise<void> {
     const scanId = await retake(source);
     if (!scanId) return;
-    const former = isNew ? id : retakeId;
-    if (isNew) navigation.setParams({ id: scanId } as never);
-    else setRetakeId(scanId);
-    if (former) await actions.discardScan(former).catch(toastError);
+    dropRetake();
+    setRetakeId(scanId);
   }
 
   /** Once uploaded, a receipt is locked, so it never goes with a gap that the user has not seen. */
@@ -87,9 +80,10 @@ export function ReceiptForm({ id, draft, currency }: ReceiptFormProps): ReactEle
     } else {
       await actions.save({ id, isNew: true, fields, image: await desk.encode() }, done);
     }
-    if (retakeId) actions.discardScan(retakeId).catch(toastError);
+    dropRetake();
     setSaving('done');
     showSaved(amount);
+    if (!navigation.isFocused()) return;
     leave();
     if (then === 'next') void scanNext('camera');
   }
@@ -99,6 +93,7 @@ export function ReceiptForm({ id, draft, currency }: ReceiptFormProps): ReactEle
     form.setFocused(null);
     setSaving(then);
     try {
+      await desk.whenOpen();
       if (!form.getValues('amount') || !form.getValues('date')) await desk.whenRead();
       if (navigation.isFocused()) await form.handleSubmit((fields) => store(fields, then))();
     } catch (error) {
@@ -110,7 +105,7 @@ export function ReceiptForm({ id, draft, currency }: ReceiptFormProps): ReactEle
   async function remove(): Promise<void> {
     const question = { title: t('receipts.delete.title'), message: t('receipts.delete.message') };
     if (!(await confirm({ ...question, confirmLabel: t('common.delete'), tone: 'red', icon: 'trash-outline' }))) return;
-    await (isNew ? actions.discardScan(id) : actions.remove(id)).then(() => leave(), toastError);
+    await (isNew ? actions.discardScan(id) : actions.remove(id)).then(() => (dropRetake(), leave()), toastError);
   }
 
   const saveButton = (then: 'close' | 'next'): { busy: boolean; disabled: boolean; onPress: () => void } => ({
@@ -148,7 +143,7 @@ export function ReceiptForm({ id, draft, currency }: ReceiptFormProps): ReactEle
       }
     >
       {!isNew && <DraftStatus id={id} />}
-      <PhotoCard desk={desk} isNew={isNew} lack={lack} onRetake={replacePhoto} />
+      <PhotoCard desk={desk} isNew={isNew} lack={lack} isSaving={saving !== null} onRetake={replacePhoto} />
       <FieldsCard id={id} form={form} desk={desk} reader={reader} onTyped={() => setHasTyped(true)} />
       <WebNote />
     </Screen>

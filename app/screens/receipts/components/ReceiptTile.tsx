@@ -73,8 +73,8 @@ export const ReceiptTile = memo(function ReceiptTile({ receipt }: { receipt: Rec
       onPress={() => navigation.navigate('Receipt', { id })}
     >
       <Thumbnail receipt={receipt} />
-      <View className="gap-2 p-2.5">
-        <View>
+      <View className="gap-2 px-1.5 py-2.5">
+        <View className="px-1.5">
           <Text variant="heading" tabular color={amount ? 'text' : 'muted'}>
             {amount ? format.money(amount, currency) : t('receipts.noAmount')}
           </Text>

@@ -7,7 +7,7 @@ import { IconCircle, Text } from '../../../components';
 import { Entrance } from '../../../components/Overlay';
 import { SHADOWS } from '../../../theme/tokens';
 
-const SHOWN_MS = 1_600;
+const SHOWN_MS = 1_200;
 
 const useSaved = create<{ saved: { amount: string | null } | null }>(() => ({ saved: null }));
 const hide = (): void => useSaved.setState({ saved: null });
@@ -27,12 +27,12 @@ export function SavedTick(): ReactElement | null {
 
   return (
     <Portal>
-      <View pointerEvents="none" className="flex-1 items-center justify-center p-4">
+      <View pointerEvents="none" className="flex-1 items-center justify-center bg-scrim p-4">
         <Entrance rise={12}>
           <View
             testID="receipt-saved"
             role="alert"
-            className="items-center gap-1 rounded-[20px] border border-border bg-card px-10 py-6"
+            className="items-center gap-1 rounded-[20px] bg-card px-10 py-6"
             style={{ boxShadow: SHADOWS.raised }}
           >
             <IconCircle icon="checkmark" tone="green" size={80} />

@@ -3,8 +3,8 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { chromium, type Browser } from 'playwright-core';
 import { z } from 'zod';
-import { startCompany } from '../e2e/support/company';
-import { ensureChromium } from './chromium.mjs';
+import { startCompany } from './support/company';
+import { ensureChromium } from '../scripts/chromium.mjs';
 
 const FIELDS = ['amount', 'date', 'currency'] as const;
 const label = z.string().nullish();
