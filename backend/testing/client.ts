@@ -36,7 +36,7 @@ export function createClient(url: string, tokens?: { accessToken: string; refres
     download: (path: string) => request('get', path, undefined, {}, 'arraybuffer'),
     /** Every record of a resource, deleted ones too. */
     async list(resource: string) {
-      const items = [];
+      const items: unknown[] = [];
       for (let page = { items: [], cursor: '', hasMore: true }; page.hasMore; items.push(...page.items)) {
         page = await must('get', `/${resource}?updatedSince=${page.cursor}`);
       }

@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 import type { AppOptions } from '../createApp';
 import type { Storage } from './backend';
 
-export const sqlitePathIn = (dataDir: string): string => join(resolve(dataDir), 'tth.sqlite');
+const sqlitePathIn = (dataDir: string): string => join(resolve(dataDir), 'tth.sqlite');
 
 /** PostgreSQL where `DATABASE_URL` is set, else SQLite in `dataDir`. */
 export function storageFor(dataDir: string, ifMissing: 'create' | 'refuse'): Storage {
