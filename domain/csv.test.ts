@@ -9,11 +9,26 @@ it('writes commas and points for English, semicolons and commas for German, afte
   expect(toCsv(rows, 'de')).toBe('\uFEFFBüro;-1,5;1234,50;\r\n2027-03-01\r\n');
 });
 
+it('writes semicolons and points for Switzerland', () =>
+  expect(toCsv([['Büro', -1.5]], 'de-CH')).toBe('\uFEFFBüro;-1.5\r\n'));
+
 it.each([
   ['en', ','],
   ['de', ';'],
 ])('keeps separators, quotes and line breaks inside their cell (%s)', (locale, delimiter) => {
-  const cells = ['a, b; c', 'say "hi"', 'two\nlines', '日本語 🙂', '8:30', '42', ''];
+  const cells = [
+    'a, b; c',
+    'say "hi"',
+    'two\nlines',
+    '日本語 🙂',
+    '8:30',
+    '42',
+    '',
+    'May',
+    'Audit May 2027',
+    'Sprint 5',
+    'True North',
+  ];
   expect(readBack(cells, locale, delimiter)).toEqual(cells);
 });
 
@@ -30,6 +45,16 @@ it.each([
   '3/4',
   '1e5',
   '123456789012345678',
+  'May 2027',
+  '5. März',
+  'SEPT2',
+  '3 pm',
+  '.5',
+  '(5)',
+  '$5',
+  '5 €',
+  'TRUE',
+  'wahr',
 ])('marks %j as text, which a spreadsheet would run or rewrite', (text) =>
   expect(readBack([text], 'en', ',')).toEqual([`'${text}`]),
 );
