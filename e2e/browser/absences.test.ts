@@ -113,3 +113,30 @@ test('an overdraft warns and can be submitted, and each year is charged its own 
   await device.button('Next year').click();
   await device.shows('account-available').toEqual(['1']);
 });
+
+test('a refused withdrawal leads back to its request, which is still pending and can be withdrawn again', async () => {
+  const person = await company.hire();
+  await requestAbsence(person, '2027-06-14');
+  const device = await openAbsences(person);
+  await device.byId('absence-withdraw').click();
+  device.network.refuse(/^(PUT|POST) \/absences/, 409, { code: 'conflict', message: 'Not now.' }, 1);
+  await device.byId('confirm-yes').click();
+  await device.byId('refused-sync').waitFor();
+  await device.open('sync');
+  await device.button('Correct').click();
+
+  await device.shows('absence-status').toEqual(['Pending']);
+  await device.byId('absence-withdraw').click();
+  await device.byId('confirm-yes').click();
+  await expect.poll(() => person.list('absences')).toMatchObject([{ status: 'withdrawn' }]);
+  await device.shows('refused-sync').toEqual([]);
+});
+
+test("a narrow German phone names the tab in full, and large type leaves the year's arrows in reach", async () => {
+  const device = await openAbsences(await company.hire(), { locale: 'de-DE', width: 360 });
+  const label = device.byId('tab-absences').getByText(/^Abwesen/);
+  expect(await label.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+  await device.byText('Urlaubskonto').evaluate((text) => (text.style.fontSize = '36px'));
+  const { x, width } = await device.button('Nächstes Jahr').boundingBox();
+  expect(x + width).toBeLessThanOrEqual(360);
+});

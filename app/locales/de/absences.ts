@@ -3,8 +3,9 @@ import type { Translation } from '../translation';
 
 export const absences: Translation<typeof english> = {
   title: 'Abwesenheit',
+  tab: 'Abwesend',
   types: { holiday: 'Urlaub', other: 'Sonstige Abwesenheit' },
-  status: { pending: 'Offen', approved: 'Genehmigt', declined: 'Abgelehnt', withdrawn: 'Zurückgezogen' },
+  status: { pending: 'Beantragt', approved: 'Genehmigt', declined: 'Abgelehnt', withdrawn: 'Zurückgezogen' },
   days_one: '{{days}} Tag',
   days_other: '{{days}} Tage',
   account: {

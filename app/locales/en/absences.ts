@@ -1,5 +1,6 @@
 export const absences = {
   title: 'Absences',
+  tab: 'Absences',
   types: { holiday: 'Holiday', other: 'Other absence' },
   status: { pending: 'Pending', approved: 'Approved', declined: 'Declined', withdrawn: 'Withdrawn' },
   days_one: '{{days}} day',

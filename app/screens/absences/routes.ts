@@ -14,13 +14,20 @@ export const absences: Feature = {
   tab: {
     name: 'Absences',
     path: 'absences',
-    label: 'absences.title',
+    label: 'absences.tab',
     icon: 'calendar-outline',
     activeIcon: 'calendar',
     component: AbsencesScreen,
   },
   screens: { AbsenceForm: { path: 'absences/request', component: AbsenceFormScreen } },
   records: {
-    absences: { Summary: RequestSummary, open: ({ id }, navigation) => navigation.navigate('AbsenceForm', { id }) },
+    absences: {
+      Summary: RequestSummary,
+      // A withdrawal has no fields to correct. The list shows the request as still pending, to withdraw again.
+      open: ({ id, status }, navigation) =>
+        status === 'withdrawn'
+          ? navigation.navigate('Tabs', { screen: 'Absences' }, { pop: true })
+          : navigation.navigate('AbsenceForm', { id }),
+    },
   },
 };

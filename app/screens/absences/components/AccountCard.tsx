@@ -24,16 +24,17 @@ export function AccountCard({ book }: { book: HolidayBook }): ReactElement {
   const tone = account.available < 0 ? 'red' : 'violet';
   return (
     <View className="gap-1">
-      <SectionHeading title={t('absences.account.title')}>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <SectionHeading title={t('absences.account.title')} />
         <YearStepper
           year={account.year}
           first={Math.min(...years)}
           last={Math.max(...years)}
           onChange={setChosenYear}
         />
-      </SectionHeading>
+      </View>
       <Card className="gap-4">
-        <View className="flex-row items-end justify-between gap-3">
+        <View className="flex-row flex-wrap items-end justify-between gap-3">
           <View accessible className="shrink">
             <Text variant="clock" color={tone} testID="account-available">
               {format.number(account.available)}
