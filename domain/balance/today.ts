@@ -9,8 +9,8 @@ import { yearFigures, type Ledger } from './year';
 
 export interface TodayOutlook {
   today: Figures;
-  /** The running timer's current run, which is not yet in the actual. */
-  running: number | null;
+  /** A timer is running that counts to today. One that began on an earlier day belongs to that day. */
+  isUnderWay: boolean;
   /** What remains of today's target, in whole minutes. A timer that counts to today is taken off. */
   left: number;
   /** When that is done by working on without a break, or null where nothing is left or the day ends first. */
@@ -29,14 +29,13 @@ export function differenceThroughYesterday(ledger: Ledger): number {
 /** `timers` must include the running entry, if there is one. */
 export function todayOutlook(ledger: Ledger, timers: readonly EntryDraft[], moment: Moment): TodayOutlook {
   const today = todayFigures(ledger);
-  const timer = timers.find(isRunning);
-  const running = timer ? runSeconds(timer, moment.now) : null;
-  const runToday = timer?.date === ledger.today ? (running ?? 0) : 0;
+  const timer = timers.filter(({ date }) => date === ledger.today).find(isRunning);
+  const runToday = timer ? runSeconds(timer, moment.now) : 0;
   const left = Math.max(0, -today.difference - toWholeMinute(runToday));
   const end = wallClockAt({ ...moment, now: moment.now + (today.target - today.actual - runToday) * 1000 });
   return {
     today,
-    running,
+    isUnderWay: timer !== undefined,
     left,
     doneAt: left > 0 && end.date === ledger.today ? end.time : null,
   };

@@ -39,10 +39,13 @@ test('acceptance 11: nine hours on the first working day show 8:00, 9:00 and +1:
   await book(person, (await newYear.addProject('Website', 'Design')).work, '2027-01-01', 9 * HOUR);
   const device = await openBalance(newYear, person);
   await device.showsFigures('balance').toEqual(['8:00', '9:00', '+1:00']);
-  await device.button(/^Jan \+1:00 9:00 of 8:00 to date Overtime/).waitFor();
-  await device.button(/^Feb Target 160:00/).waitFor();
+  await device.button(/^Jan \+1:00 9:00 of 8:00 to date Overtime.*January: Target 8 hours/).waitFor();
   await device.byId('balance-course').waitFor();
   expect(await device.accessFaults()).toEqual([]);
+
+  await device.button(/^Feb Target 160:00/).click();
+  await device.shows('month-target').toBe('160:00');
+  expect(await device.byId('month-difference').count()).toBe(0);
 });
 
 test('the year explains itself, and booking a forgotten day offline changes it at once', async () => {
@@ -69,6 +72,10 @@ test("a month shows its days and why their targets differ, and leads to a day's 
   await device.shows('day-row-2027-05-03').toMatch(/8:00\s+9:30\s+\+1:30\s+Present 10:00/);
   await device.shows('day-row-2027-05-05').toMatch(/4:00\s+4:00\s+0:00\s+Holiday \(half day\)/);
   await device.shows('day-row-2027-05-06').toMatch(/0:00\s+3:00\s+\+3:00\s+Ascension Day/);
+  // Its calendar cell and its row.
+  expect(await device.button(/6 May\. Ascension Day\. Target 0 hours, actual 3 hours, 3 hours Overtime/).count()).toBe(
+    2,
+  );
   expect(await device.accessFaults()).toEqual([]);
 
   await device.byId('calendar-2027-05-07').click();
@@ -106,4 +113,25 @@ test('the running total adds earlier years and adjustments, and a running timer 
   await device.showsFigures('balance').toEqual(['8:00', '10:00', '+2:00']);
   await device.shows('balance-running-total').toBe('+7:00');
   expect(await device.button('Previous year').isDisabled()).toBe(true);
+});
+
+test('a timer from last night is not taken for work on today, and its own day shows it', async () => {
+  const person = await company.hire(fullTimeFrom('2027-05-03'));
+  await book(person, work, '2027-05-09', HOUR, { startedAt: '2027-05-09T21:00:00.000Z' });
+  const device = await openBalance(company, person);
+  await device.shows('balance-timer').toMatch(/has run for 13:\d\d h.* counts to 9 May 2027/);
+  await device.shows('balance-done-at').toMatch(/if you start now$/);
+  await device.open('balance/day?date=2027-05-09');
+  await device.showsFigures('balance-day').toEqual(['0:00', '1:00', '+1:00']);
+  await device.shows('balance-timer').toMatch(/has run for 13:\d\d h.* joins the actual/);
+});
+
+test('the parts of the target add up by hand, also where half days end on half a minute', async () => {
+  const person = await company.hire({
+    contracts: [{ from: '2027-05-03', hoursByWeekday: [0, 7.75, 4.25, 0, 0, 0, 0] }],
+  });
+  const halfDays = await requestAbsence(person, '2027-05-04', '2027-05-05', { halfDayStart: true, halfDayEnd: true });
+  await decide(company, halfDays, 'approve');
+  const device = await openBalance(company, person);
+  await device.shows('worked-out').toMatch(/3:52:30 \+ 2:07:30\s+-6:00/);
 });

@@ -24,7 +24,7 @@ test('acceptance 11: nine hours on the first working day show 8:00, 9:00 and +1:
   expect(await screen.findByTestId('balance-target')).toHaveTextContent('8:00');
   expect(screen.getByTestId('balance-actual')).toHaveTextContent('9:00');
   expect(screen.getByTestId('balance-difference')).toHaveTextContent('+1:00');
-  expect(screen.getByHintText('January: Target 8 hours, actual 9 hours, 1 hour Overtime')).toBeOnTheScreen();
+  expect(screen.getByLabelText('January: Target 8 hours, actual 9 hours, 1 hour Overtime')).toBeOnTheScreen();
   fireEvent(screen.getByTestId('balance-course-frame'), 'layout', { nativeEvent: { layout: { width: 296 } } });
   expect(await screen.findByLabelText(/^The balance over the year: at most 1 hour Overtime/)).toBeOnTheScreen();
 });
@@ -33,7 +33,7 @@ test("a month's timesheet goes to the share sheet as a file", async () => {
   disk.folders.add('file:///cache');
   const phone = await openBalance();
   await phone.press('balance-month-2027-01');
-  await screen.findByTestId('calendar-2027-01-01');
+  expect(await screen.findByTestId('calendar-2027-01-01')).toHaveAccessibleName(/Target 8 hours, actual 9 hours/);
   await phone.press('share-timesheet');
   await waitFor(() => expect(mockShare).toHaveBeenCalled());
   const [uri, { mimeType }] = mockShare.mock.lastCall;

@@ -31,6 +31,7 @@ export const balance: Translation<typeof english> = {
     noTarget: 'Heute gilt kein Soll',
     progress: '{{actual}} von {{target}} gebucht',
     running: 'Ein Timer läuft seit {{time}} Std. Das zählt zum Ist, sobald Sie ihn stoppen.',
+    runningOn: 'Ein Timer läuft seit {{time}} Std. Sobald Sie ihn stoppen, zählt das zu seinem Starttag, dem {{date}}.',
   },
   course: 'Der Saldo im Jahresverlauf: höchstens {{highest}}, mindestens {{lowest}} und {{last}} am {{date}}',
   chart: {
@@ -62,6 +63,7 @@ export const balance: Translation<typeof english> = {
     product_one: '{{days}} Tag × {{time}}',
     product_other: '{{days}} Tage × {{time}}',
     actual: 'Ist: Ihre Zeiteinträge',
+    lessTarget: 'Abzüglich Soll',
   },
   total: {
     title: 'Gesamtsaldo',
@@ -74,6 +76,7 @@ export const balance: Translation<typeof english> = {
     next: 'Nächster Monat',
     progress: 'Ist im Verhältnis zum Soll des ganzen Monats',
     ofWhole: '{{actual}} von {{target}} im ganzen Monat',
+    later: 'Dieser Monat zählt noch nicht',
     week: 'KW {{number}}',
     weekTotal: 'Summe',
     weekToDate: 'Bis heute',

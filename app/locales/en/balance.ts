@@ -28,6 +28,7 @@ export const balance = {
     noTarget: 'No target today',
     progress: '{{actual}} of {{target}} booked',
     running: 'A timer has run for {{time}} h. That joins the actual when you stop it.',
+    runningOn: 'A timer has run for {{time}} h. When you stop it, that counts to {{date}}, the day it began.',
   },
   course: 'The balance over the year: at most {{highest}}, at least {{lowest}}, and {{last}} on {{date}}',
   chart: {
@@ -59,6 +60,7 @@ export const balance = {
     product_one: '{{days}} day × {{time}}',
     product_other: '{{days}} days × {{time}}',
     actual: 'Actual: your time entries',
+    lessTarget: 'Less the target',
   },
   total: {
     title: 'Running total',
@@ -71,6 +73,7 @@ export const balance = {
     next: 'Next month',
     progress: 'Actual against the target of the whole month',
     ofWhole: '{{actual}} of {{target}} for the whole month',
+    later: 'This month does not count yet',
     week: 'Week {{number}}',
     weekTotal: 'Total',
     weekToDate: 'To date',

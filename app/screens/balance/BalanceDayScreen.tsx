@@ -2,7 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { figuresOf, formatDuration, monthOf, yearOf, type DayBalance } from '../../../domain';
-import { Button, Card, EmptyState, Loading, Screen, SectionHeading, StatusChip, useBodyProps } from '../../components';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Icon,
+  Loading,
+  Screen,
+  SectionHeading,
+  StatusChip,
+  Text,
+  useBodyProps,
+} from '../../components';
 import { useDay } from '../../hooks/useClock';
 import { dayOffText } from '../../hooks/useDayTargets';
 import { useFormat } from '../../hooks/useFormat';
@@ -10,16 +21,26 @@ import { useMonthDays } from '../../hooks/useMonthDays';
 import type { ScreenProps } from '../../navigation/feature';
 import { EntryCard } from '../time/components/EntryCard';
 import { FigureColumns } from './components/FigureColumns';
+import { dayOffLook } from './components/MonthCalendar';
+import { TimerNote } from './components/TimerNote';
 
 function DaySummary({ day, present }: { day: DayBalance; present: number }): ReactElement {
   const { t } = useTranslation();
   const dayOff = dayOffText(day.due) ?? (day.due.dailySeconds === null ? t('balance.day.notWorking') : null);
+  const { icon, tone } = dayOffLook(day.due);
   return (
     <Card className="gap-3">
       <FigureColumns figures={figuresOf(day.due.seconds, day.booked ?? 0)} isLater={day.isLater} testID="balance-day" />
-      {dayOff || present > 0 || day.isLater ? (
+      {dayOff ? (
+        <View className="flex-row items-center gap-2">
+          <Icon name={icon} size={16} color={tone} />
+          <Text variant="label" className="shrink" testID="balance-day-off">
+            {dayOff}
+          </Text>
+        </View>
+      ) : null}
+      {present > 0 || day.isLater ? (
         <View className="flex-row flex-wrap gap-2">
-          {dayOff ? <StatusChip tone="violet" icon="sunny-outline" label={dayOff} /> : null}
           {present > 0 && (
             <StatusChip
               tone="green"
@@ -30,6 +51,7 @@ function DaySummary({ day, present }: { day: DayBalance; present: number }): Rea
           {day.isLater && <StatusChip tone="grey" label={t('balance.day.later')} />}
         </View>
       ) : null}
+      <TimerNote date={day.date} />
     </Card>
   );
 }

@@ -1,10 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   addDays,
   firstBalanceYear,
-  formatDuration,
   monthBalance,
   monthOf,
   monthPeriod,
@@ -13,7 +11,7 @@ import {
   type IsoDate,
   type Ledger,
 } from '../../../domain';
-import { Card, IconButton, Loading, ProgressBar, Screen, Stepper, Text } from '../../components';
+import { IconButton, Loading, Screen, Stepper } from '../../components';
 import { useLedger } from '../../hooks/useBalance';
 import { useDay } from '../../hooks/useClock';
 import { useFormat } from '../../hooks/useFormat';
@@ -21,35 +19,20 @@ import { useMonthDays, type MonthDays } from '../../hooks/useMonthDays';
 import { useShareTimesheet } from '../../hooks/useShareTimesheet';
 import { useSyncControls } from '../../hooks/useSync';
 import type { ScreenProps } from '../../navigation/feature';
-import { FigureColumns } from './components/FigureColumns';
 import { MonthCalendar } from './components/MonthCalendar';
+import { MonthSummary } from './components/MonthSummary';
 import { RoundingNote } from './components/RoundingNote';
 import { WeekCard } from './components/WeekCard';
 import { WorkedOutCard } from './components/WorkedOutCard';
 
 function MonthBody({ sheet, ledger }: { sheet: MonthDays; ledger: Ledger }): ReactElement {
-  const { t } = useTranslation();
   const { month, days, presentOn } = sheet;
   const balance = monthBalance(month, ledger);
   const weeks = useMemo(() => weekBalances(days), [days]);
-  const progress = { actual: formatDuration(balance.actual), target: formatDuration(balance.wholeTarget) };
   const present = days.reduce((sum, { date }) => sum + presentOn(date), 0);
   return (
     <>
-      <Card className="gap-4">
-        {balance.phase !== 'later' && (
-          <FigureColumns figures={balance} toDate={balance.phase === 'current'} testID="month" />
-        )}
-        <View className="gap-2">
-          <ProgressBar tone="violet" share={balance.actual / balance.wholeTarget} label={t('balance.month.progress')} />
-          <View className="flex-row flex-wrap justify-between gap-x-3">
-            <Text variant="caption">{t('balance.month.ofWhole', progress)}</Text>
-            {present > 0 && (
-              <Text variant="caption">{t('balance.month.present', { time: formatDuration(present) })}</Text>
-            )}
-          </View>
-        </View>
-      </Card>
+      <MonthSummary balance={balance} present={present} />
       <MonthCalendar month={month} days={days} today={ledger.today} />
       {weeks.map((week) => (
         <WeekCard key={week.first} week={week} today={ledger.today} presentOn={presentOn} />

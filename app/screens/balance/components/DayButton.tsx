@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DayBalance } from '../../../../domain';
-import { Touchable } from '../../../components';
 import { dayOffText } from '../../../hooks/useDayTargets';
 import { useFormat } from '../../../hooks/useFormat';
 import { spokenDuration, spokenFigures } from './Difference';
+import { SpokenButton } from './SpokenButton';
 
 interface DayButtonProps {
   day: DayBalance;
@@ -16,7 +16,6 @@ interface DayButtonProps {
   children: ReactNode;
 }
 
-/** Opens a day. After its bare figures, a screen reader says in a sentence what they are. */
 export function DayButton({ day, present = 0, ...props }: DayButtonProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -26,10 +25,11 @@ export function DayButton({ day, present = 0, ...props }: DayButtonProps): React
     dayOffText(day.due),
     day.isLater ? t('balance.spoken.target', { target: spokenDuration(day.due.seconds) }) : spokenFigures(day),
     present > 0 && t('balance.month.present', { time: spokenDuration(present) }),
+    day.isLater && day.booked !== null && t('balance.month.plannedAhead', { time: spokenDuration(day.booked) }),
   ];
   return (
-    <Touchable
-      accessibilityHint={spoken.filter(Boolean).join('. ')}
+    <SpokenButton
+      sentence={spoken.filter(Boolean).join('. ')}
       onPress={() => navigation.navigate('BalanceDay', { date: day.date })}
       {...props}
     />

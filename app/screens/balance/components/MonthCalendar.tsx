@@ -9,6 +9,7 @@ import {
   mondayOf,
   monthPeriod,
   type DayBalance,
+  type DayTarget,
   type IsoDate,
   type IsoMonth,
 } from '../../../../domain';
@@ -22,6 +23,9 @@ const DAYS_OFF = { holiday: { icon: 'star', tone: 'amber' }, absence: { icon: 's
 const MONDAY = 1;
 const BARE_GRID = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
 const NO_PADDING = { paddingLeft: 0, paddingRight: 0 };
+
+export const dayOffLook = ({ holiday }: DayTarget): (typeof DAYS_OFF)[keyof typeof DAYS_OFF] =>
+  DAYS_OFF[holiday ? 'holiday' : 'absence'];
 
 interface MonthCalendarProps {
   month: IsoMonth;
@@ -62,7 +66,7 @@ function Mark({ day }: { day: DayBalance }): ReactElement | null {
   }
   if (counts) return <Icon name="checkmark" size={14} color="green" />;
   if (!day.due.holiday && !day.due.absence) return null;
-  const { icon, tone } = DAYS_OFF[day.due.holiday ? 'holiday' : 'absence'];
+  const { icon, tone } = dayOffLook(day.due);
   return <Icon name={icon} size={14} color={tone} />;
 }
 

@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { formatDuration, monthPeriod, type MonthBalance, type YearBalance } from '../../../../domain';
-import { Card, Icon, SectionHeading, Text, Touchable } from '../../../components';
+import { Card, Icon, SectionHeading, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePalette } from '../../../theme/usePalette';
 import { Difference, spokenDuration, spokenFigures, standingOf } from './Difference';
 import { Legend } from './Legend';
 import { RoundingNote } from './RoundingNote';
+import { SpokenButton } from './SpokenButton';
 
 const BAR = { height: 8, gap: 2, radius: 3 };
+const COLUMN = { month: 36, difference: 72, largestScale: 1.6 };
 
 /** Target above, actual below, on the scale that all twelve months share. */
 function Bars({ month, longest }: { month: MonthBalance; longest: number }): ReactElement {
@@ -33,6 +35,8 @@ function MonthRow({ month, longest }: { month: MonthBalance; longest: number }):
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  // The columns grow with large type, which would else be shrunk back to fit them.
+  const scale = Math.min(useWindowDimensions().fontScale, COLUMN.largestScale);
   const { phase, difference } = month;
   const isLater = phase === 'later';
   const hours = {
@@ -43,9 +47,9 @@ function MonthRow({ month, longest }: { month: MonthBalance; longest: number }):
     ? t('balance.spoken.target', { target: spokenDuration(month.wholeTarget) })
     : spokenFigures(month);
   return (
-    <Touchable
+    <SpokenButton
       testID={`balance-month-${month.month}`}
-      accessibilityHint={`${format.date(month.month, 'month')}: ${spoken}`}
+      sentence={`${format.date(month.month, 'month')}: ${spoken}`}
       onPress={() => navigation.navigate('BalanceMonth', { date: monthPeriod(month.month).first })}
       className="flex-row items-center gap-2 py-1.5"
     >
@@ -55,7 +59,7 @@ function MonthRow({ month, longest }: { month: MonthBalance; longest: number }):
         color={phase === 'current' ? 'violet' : 'body'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        className="w-9"
+        style={{ width: COLUMN.month * scale }}
       >
         {format.date(month.month, 'monthShort')}
       </Text>
@@ -64,19 +68,23 @@ function MonthRow({ month, longest }: { month: MonthBalance; longest: number }):
           <View className="flex-1 py-0.5">
             <Bars month={month} longest={longest} />
           </View>
-          <View className="w-[72px] items-end">
+          <View className="items-end" style={{ width: COLUMN.difference * scale }}>
             {!isLater && <Difference seconds={difference} numberOfLines={1} adjustsFontSizeToFit />}
           </View>
         </View>
-        <View className="flex-row justify-between gap-2">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
           <Text variant="caption" className="shrink">
             {t(`balance.chart.${phase}`, hours)}
           </Text>
-          {!isLater && <Text variant="caption">{standingOf(difference).word}</Text>}
+          {!isLater && (
+            <Text variant="caption" className="grow text-right">
+              {standingOf(difference).word}
+            </Text>
+          )}
         </View>
       </View>
       <Icon name="chevron-forward" size={14} />
-    </Touchable>
+    </SpokenButton>
   );
 }
 

@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { differenceThroughYesterday, formatDuration, type Ledger } from '../../../../domain';
-import { Banner, Card, ProgressBar, Text } from '../../../components';
+import { Card, ProgressBar, Text } from '../../../components';
 import { useTodayOutlook } from '../../../hooks/useBalance';
 import { useFormat } from '../../../hooks/useFormat';
 import { Difference } from './Difference';
+import { TimerNote } from './TimerNote';
 
 /** Today's target counts in full from the morning, so this says where the year stood last night and what remains. */
 export function TodayOutlookCard({ ledger }: { ledger: Ledger }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { today, running, left, doneAt } = useTodayOutlook(ledger);
+  const { today, isUnderWay, left, doneAt } = useTodayOutlook(ledger);
   const progress = t('balance.today.progress', {
     actual: formatDuration(today.actual),
     target: formatDuration(today.target),
@@ -22,7 +23,7 @@ export function TodayOutlookCard({ ledger }: { ledger: Ledger }): ReactElement {
     if (left === 0) return t('balance.today.reached');
     if (!doneAt) return t('balance.today.afterMidnight');
     const time = format.clock(doneAt);
-    return t(running === null ? 'balance.today.doneAtIfStarted' : 'balance.today.doneAt', { time });
+    return t(isUnderWay ? 'balance.today.doneAt' : 'balance.today.doneAtIfStarted', { time });
   }
 
   return (
@@ -34,6 +35,8 @@ export function TodayOutlookCard({ ledger }: { ledger: Ledger }): ReactElement {
             variant="figure"
             weight="bold"
             seconds={differenceThroughYesterday(ledger)}
+            numberOfLines={1}
+            adjustsFontSizeToFit
             testID="balance-yesterday"
           />
         </View>
@@ -51,14 +54,7 @@ export function TodayOutlookCard({ ledger }: { ledger: Ledger }): ReactElement {
         </Text>
         {today.target > 0 && <Text variant="secondary">{progress}</Text>}
       </View>
-      {running !== null && (
-        <Banner
-          tone="green"
-          icon="stopwatch-outline"
-          testID="balance-timer"
-          message={t('balance.today.running', { time: formatDuration(running) })}
-        />
-      )}
+      <TimerNote />
     </Card>
   );
 }

@@ -17,7 +17,8 @@ import { Difference, spokenFigures } from './Difference';
 import { RoundingNote } from './RoundingNote';
 
 const CELL = { numberOfLines: 1, adjustsFontSizeToFit: true, className: 'flex-1 text-right' } as const;
-const FIRST_COLUMN = 'w-[34%]';
+const FIRST_COLUMN = 'w-[32%]';
+const LAST_CELL = { className: 'flex-[1.25] text-right' } as const;
 
 function FigureCells({ figures, isTotal }: { figures: Figures; isTotal?: boolean }): ReactElement {
   const look = { ...CELL, variant: 'label', tabular: true, weight: isTotal ? 'semibold' : 'regular' } as const;
@@ -25,12 +26,19 @@ function FigureCells({ figures, isTotal }: { figures: Figures; isTotal?: boolean
     <>
       <Text {...look}>{formatDuration(figures.target)}</Text>
       <Text {...look}>{formatDuration(figures.actual)}</Text>
-      <Difference {...look} weight="semibold" seconds={figures.difference} />
+      <Difference {...look} {...LAST_CELL} weight="semibold" seconds={figures.difference} />
     </>
   );
 }
 
-function DayRow({ day, present, isToday }: { day: DayBalance; present: number; isToday: boolean }): ReactElement {
+interface DayRowProps {
+  day: DayBalance;
+  present: number;
+  isToday: boolean;
+  weekHasBegun: boolean;
+}
+
+function DayRow({ day, present, isToday, weekHasBegun }: DayRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const notes = [
@@ -59,7 +67,7 @@ function DayRow({ day, present, isToday }: { day: DayBalance; present: number; i
             <Text {...CELL} variant="secondary" tabular>
               {formatDuration(day.due.seconds)}
             </Text>
-            <View className="flex-[2]" />
+            {weekHasBegun && <View className="flex-[2.25]" />}
           </>
         ) : (
           <FigureCells figures={day} />
@@ -84,6 +92,8 @@ export function WeekCard({ week, today, presentOn }: WeekCardProps): ReactElemen
   );
   if (days.length === 0) return null;
   const present = days.reduce((sum, { date }) => sum + presentOn(date), 0);
+  const hasBegun = week.first <= today;
+  const columns = hasBegun ? (['target', 'actual', 'difference'] as const) : (['target'] as const);
   const totalLabel = t(week.last > today ? 'balance.month.weekToDate' : 'balance.month.weekTotal');
   return (
     <Card shape="tile" padded={false} className="px-4 pb-1 pt-3">
@@ -91,17 +101,23 @@ export function WeekCard({ week, today, presentOn }: WeekCardProps): ReactElemen
         <Text variant="strong" role="heading" aria-level={2} className={FIRST_COLUMN}>
           {t('balance.month.week', { number: weekNumberOf(week.first) })}
         </Text>
-        {(['target', 'actual', 'difference'] as const).map((column) => (
-          <Text key={column} {...CELL} variant="caption" aria-hidden>
+        {columns.map((column) => (
+          <Text key={column} {...CELL} {...(column === 'difference' && LAST_CELL)} variant="caption" aria-hidden>
             {t(`balance.${column}`)}
           </Text>
         ))}
       </View>
       {days.map((day) => (
-        <DayRow key={day.date} day={day} present={presentOn(day.date)} isToday={day.date === today} />
+        <DayRow
+          key={day.date}
+          day={day}
+          present={presentOn(day.date)}
+          isToday={day.date === today}
+          weekHasBegun={hasBegun}
+        />
       ))}
       <RoundingNote total={week} parts={week.days} />
-      {week.first <= today && (
+      {hasBegun && (
         <View className="border-t border-border py-2.5">
           <View
             accessible

@@ -17,8 +17,8 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useUser } from '../../../hooks/useSession';
 import { SumLine } from './SumLine';
 
-/** With seconds where a day is no whole number of minutes, since the product would not follow without them. */
-function dailyTime(seconds: number): string {
+/** With seconds where it is no whole number of minutes, since products and their sum would not follow without them. */
+function exactTime(seconds: number): string {
   const whole = Math.round(seconds);
   return whole % 60 === 0 ? formatDuration(whole) : formatStopwatch(whole);
 }
@@ -26,7 +26,7 @@ function dailyTime(seconds: number): string {
 function PartSum({ part, isOnly }: { part: TargetPart; isOnly: boolean }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const time = dailyTime(part.dailySeconds);
+  const time = exactTime(part.dailySeconds);
   const count = part.workingDays - part.holidayDays - part.absenceDays;
   const less = (days: number): string => (days > 0 ? `-${format.number(days)}` : '0');
   return (
@@ -42,7 +42,7 @@ function PartSum({ part, isOnly }: { part: TargetPart; isOnly: boolean }): React
       <SumLine
         isResult
         label={t('balance.working.product', { count, days: format.number(count), time })}
-        value={formatDuration(part.seconds)}
+        value={exactTime(part.seconds)}
       />
     </View>
   );
@@ -95,8 +95,8 @@ export function WorkedOutCard({ period, figures, ledger }: WorkedOutCardProps): 
         <View className="gap-2 px-3">
           <SumLine label={t('balance.working.actual')} value={formatDuration(figures.actual)} />
           <SumLine
-            label={t('balance.target')}
-            caption={parts.length > 1 ? parts.map(({ seconds }) => formatDuration(seconds)).join(' + ') : undefined}
+            label={t('balance.working.lessTarget')}
+            caption={parts.length > 1 ? parts.map(({ seconds }) => exactTime(seconds)).join(' + ') : undefined}
             value={formatDuration(-figures.target)}
           />
           <SumLine isResult label={t('balance.difference')} value={figures.difference} />
