@@ -142,7 +142,7 @@ describe('"Forgot to stop?" notifications', () => {
     const phone = await openPhone(company, { as: person });
     await startTimerOn(phone, 'Website');
     expect(system.permission).toBe('undetermined');
-    await phone.press('accept-reminders');
+    await phone.press('allow-notifications');
     await waitFor(() => expect(dueAt('forgotten-time-entries')).toBeDefined());
     const notice = system.standing.get('forgotten-time-entries');
 

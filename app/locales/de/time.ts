@@ -174,9 +174,5 @@ export const time: Translation<typeof english> = {
     endThen: 'Zu dieser Zeit beenden',
     settled: 'Das Ende ist festgelegt.',
   },
-  reminders: {
-    title: 'Erinnern, falls Sie es vergessen?',
-    message: 'Die App meldet sich, wenn ein Timer oder die Stempeluhr 10 Stunden läuft, auch wenn sie geschlossen ist.',
-    accept: 'Erinnern',
-  },
+  reminderOffer: 'Lassen Sie sich erinnern, wenn ein Timer oder die Stempeluhr 10 Stunden läuft, auch bei geschlossener App.',
 };

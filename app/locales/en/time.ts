@@ -171,9 +171,5 @@ export const time = {
     endThen: 'End at this time',
     settled: 'The end is set.',
   },
-  reminders: {
-    title: 'A reminder if you forget?',
-    message: 'The app can notify you when a timer or the clock has run for 10 hours, even while it is closed.',
-    accept: 'Remind me',
-  },
+  reminderOffer: 'Get a reminder when a timer or the clock has run for 10 hours, even while the app is closed.',
 } as const;

@@ -13,6 +13,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useUser } from '../../hooks/useSession';
 import { useSyncControls } from '../../hooks/useSync';
 import { BalanceTile } from '../balance/components/BalanceTile';
+import { NotificationOffer } from '../settings/components/NotificationOffer';
 import { SyncNotice } from '../sync/components/SyncNotice';
 import { WorkSheet } from '../time/components/WorkSheet';
 import { ClockButton } from './components/ClockButton';
@@ -20,7 +21,6 @@ import { ClockStatus } from './components/ClockStatus';
 import { DayTotal } from './components/DayTotal';
 import { OpenQuestions } from './components/OpenQuestions';
 import { QuickStarts } from './components/QuickStarts';
-import { ReminderOffer } from './components/ReminderOffer';
 import { TimerCard } from './components/TimerCard';
 import { TodayEntries } from './components/TodayEntries';
 
@@ -102,7 +102,7 @@ export function TodayScreen(): ReactElement {
       <QuickStarts runningTaskId={running?.taskId} onChoose={() => setIsChoosing(true)} />
       <SyncNotice />
       {records ? <TodayEntries {...records} /> : <Loading />}
-      {(running || presence) && <ReminderOffer />}
+      {(running || presence) && <NotificationOffer message={t('time.reminderOffer')} />}
       <BalanceTile />
       {isChoosing && (
         <WorkSheet

@@ -10,17 +10,19 @@ import { useDay } from '../../../hooks/useClock';
 import { useFormat } from '../../../hooks/useFormat';
 import { clockRange, joined } from '../timeTexts';
 
-interface EntryCardProps {
+export interface EntryCardProps {
   entry: TimeEntry;
   /** Each adds its button at the right. */
   onContinue?: (entry: TimeEntry) => void;
   onMenu?: (entry: TimeEntry) => void;
+  /** In a browser, letting go of a dragged card is a click, which must do nothing. */
+  isDragged?: boolean;
 }
 
 const Elapsed = ({ entry }: { entry: TimeEntry }): string => formatDuration(useLiveSeconds([entry]));
 
 /** One entry in a list. A tap opens the editor. */
-export const EntryCard = memo(function EntryCard({ entry, onContinue, onMenu }: EntryCardProps): ReactElement {
+export const EntryCard = memo(function EntryCard({ entry, onContinue, onMenu, isDragged }: EntryCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -41,7 +43,7 @@ export const EntryCard = memo(function EntryCard({ entry, onContinue, onMenu }: 
     >
       <Touchable
         testID="open-entry"
-        onPress={() => navigation.navigate('EntryEditor', { id: entry.id, date: entry.date })}
+        onPress={() => isDragged || navigation.navigate('EntryEditor', { id: entry.id, date: entry.date })}
         className={`flex-1 flex-row items-center gap-2 pb-1.5 pl-3 pt-2.5 ${onContinue || onMenu ? 'pr-2' : 'pr-4'}`}
       >
         <View className="flex-1">
@@ -69,7 +71,7 @@ export const EntryCard = memo(function EntryCard({ entry, onContinue, onMenu }: 
           testID="continue-entry"
           className="mr-3"
           label={t('time.timer.continueWork', { ...names })}
-          onPress={() => onContinue(entry)}
+          onPress={() => isDragged || onContinue(entry)}
         />
       )}
       {onMenu && (
@@ -79,7 +81,7 @@ export const EntryCard = memo(function EntryCard({ entry, onContinue, onMenu }: 
           testID="entry-menu"
           className="-ml-2"
           label={t('time.entry.menu', { ...names })}
-          onPress={() => onMenu(entry)}
+          onPress={() => isDragged || onMenu(entry)}
         />
       )}
     </Card>

@@ -20,7 +20,8 @@ export function ShiftCard({ shift, record, onPress }: ShiftCardProps): ReactElem
   const format = useFormat();
   const { today, zone } = useDay();
   const { presence, seconds, overlap, breakBefore } = shift;
-  const isGoing = isOpen(record) && presence.date === today;
+  // A forgotten clock-in is shown on its first day only.
+  const isGoing = isOpen(record) && (presence.date === today || presence.needsReview);
   const details = joined(
     t(`time.working.source.${record.source}`),
     record.timeZone !== zone && record.timeZone,

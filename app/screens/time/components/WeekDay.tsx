@@ -9,7 +9,6 @@ import { useDay } from '../../../hooks/useClock';
 import { dayOffText } from '../../../hooks/useDayTargets';
 import { useFormat } from '../../../hooks/useFormat';
 import { joined } from '../timeTexts';
-import { EntryCard } from './EntryCard';
 import { SwipeableEntry } from './SwipeableEntry';
 
 export interface Day {
@@ -72,9 +71,7 @@ export function WeekDay({ day, onDayMenu, onEntryMenu }: WeekDayProps): ReactEle
         />
       </View>
       {day.entries.map((entry) => (
-        <SwipeableEntry key={entry.id} entry={entry}>
-          <EntryCard entry={entry} onMenu={onEntryMenu} />
-        </SwipeableEntry>
+        <SwipeableEntry key={entry.id} entry={entry} onMenu={onEntryMenu} />
       ))}
     </View>
   );

@@ -31,7 +31,7 @@ export function ClockStatus({ presences = [], open }: { presences?: Presence[]; 
   return (
     <Touchable
       testID="clock-status"
-      onPress={() => navigation.navigate('WorkingTime')}
+      onPress={() => navigation.navigate('WorkingTime', open && shifts.length === 0 ? { date: open.date } : undefined)}
       className="flex-row items-center gap-3 px-4 pb-2.5 pt-2"
     >
       <IconCircle icon={open ? 'business' : 'business-outline'} tone={open ? 'green' : 'grey'} />

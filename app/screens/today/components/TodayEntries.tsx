@@ -8,7 +8,6 @@ import type { DayRecords } from '../../../hooks/time/useDayRecords';
 import { useTimerControls } from '../../../hooks/time/useRunControls';
 import { useRunningEntry } from '../../../hooks/time/useRuns';
 import { useDay, useNow } from '../../../hooks/useClock';
-import { EntryCard } from '../../time/components/EntryCard';
 import { SwipeableEntry } from '../../time/components/SwipeableEntry';
 
 /** The minutes between clocking in and the first timer are not worth a prompt. */
@@ -49,9 +48,7 @@ export function TodayEntries(records: DayRecords): ReactElement {
         <BookButton {...records} />
       </SectionHeading>
       {stopped.map((entry) => (
-        <SwipeableEntry key={entry.id} entry={entry}>
-          <EntryCard entry={entry} onContinue={resume} />
-        </SwipeableEntry>
+        <SwipeableEntry key={entry.id} entry={entry} onContinue={resume} />
       ))}
       {stopped.length === 0 && (
         <EmptyState icon="time-outline" title={t(isTiming ? 'time.today.onlyRunning' : 'time.today.empty')} />
