@@ -174,5 +174,6 @@ export const time: Translation<typeof english> = {
     endThen: 'Zu dieser Zeit beenden',
     settled: 'Das Ende ist festgelegt.',
   },
-  reminderOffer: 'Lassen Sie sich erinnern, wenn ein Timer oder die Stempeluhr 10 Stunden läuft, auch bei geschlossener App.',
+  reminderOffer:
+    'Lassen Sie sich erinnern, wenn ein Timer oder die Stempeluhr 10 Stunden läuft, auch bei geschlossener App.',
 };

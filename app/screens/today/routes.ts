@@ -4,7 +4,8 @@ import { TodayScreen } from './TodayScreen';
 export const today: Feature = {
   tab: {
     name: 'Today',
-    path: '',
+    // `/app/` opens it too, as the first tab. An empty path would become `/app`, outside the service worker's scope.
+    path: 'today',
     label: 'time.today.title',
     icon: 'home-outline',
     activeIcon: 'home',

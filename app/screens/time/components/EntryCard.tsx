@@ -22,7 +22,12 @@ export interface EntryCardProps {
 const Elapsed = ({ entry }: { entry: TimeEntry }): string => formatDuration(useLiveSeconds([entry]));
 
 /** One entry in a list. A tap opens the editor. */
-export const EntryCard = memo(function EntryCard({ entry, onContinue, onMenu, isDragged }: EntryCardProps): ReactElement {
+export const EntryCard = memo(function EntryCard({
+  entry,
+  onContinue,
+  onMenu,
+  isDragged,
+}: EntryCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();

@@ -11,7 +11,10 @@ function Underlay({ action }: { action: 'copy' | 'delete' }): ReactElement {
   const { t } = useTranslation();
   const isCopy = action === 'copy';
   return (
-    <View aria-hidden className={`flex-1 items-center justify-center gap-1 rounded-lg ${isCopy ? 'mr-2 bg-blue-solid' : 'ml-2 bg-red-solid'}`}>
+    <View
+      aria-hidden
+      className={`flex-1 items-center justify-center gap-1 rounded-lg ${isCopy ? 'mr-2 bg-blue-solid' : 'ml-2 bg-red-solid'}`}
+    >
       <Icon name={isCopy ? 'copy-outline' : 'trash-outline'} color="onSolid" />
       <Text variant="caption" weight="semibold" color="onSolid">
         {t(isCopy ? 'time.entry.copyShort' : 'common.delete')}
@@ -27,7 +30,9 @@ export const SwipeableEntry = memo(function SwipeableEntry(card: EntryCardProps)
   const row = useRef<Swipeable>(null);
   const [isDragged, setIsDragged] = useState(false);
   const { copy, remove } = useEntryActions();
-  const underlay = (action: 'copy' | 'delete'): ReactElement => <View className="w-[104px]">{isDragged && <Underlay action={action} />}</View>;
+  const underlay = (action: 'copy' | 'delete'): ReactElement => (
+    <View className="w-[104px]">{isDragged && <Underlay action={action} />}</View>
+  );
 
   async function act(opened: 'left' | 'right'): Promise<void> {
     await (opened === 'left' ? copy(card.entry) : remove(card.entry));
