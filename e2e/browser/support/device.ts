@@ -89,10 +89,10 @@ export async function openDevice(company, options = {}) {
       return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
     },
     /** Saves a picture if SCREENSHOTS names a folder. */
-    async screenshot(name) {
+    async screenshot(name, options = {}) {
       if (!process.env.SCREENSHOTS) return;
       await settle(page);
-      await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}${dark ? '-dark' : ''}.png` });
+      await page.screenshot({ ...options, path: `${process.env.SCREENSHOTS}/${name}${dark ? '-dark' : ''}.png` });
     },
   };
 
