@@ -9,8 +9,8 @@ export const idSchema = z.string().regex(/^[\w-]{1,100}$/, 'Expected 1 to 100 le
 export const dateSchema = z.iso.date().refine(inUsableYears, YEAR_RANGE);
 export const instantSchema = z.iso
   .datetime({ offset: true })
-  .refine(inUsableYears, YEAR_RANGE)
-  .transform((text) => toInstant(Date.parse(text)));
+  .transform((text) => toInstant(Date.parse(text)))
+  .refine(inUsableYears, YEAR_RANGE);
 export const startClockSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected HH:mm');
 export const endClockSchema = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Expected HH:mm');
 export const titleSchema = z.string().trim().max(LIMITS.titleLength);

@@ -3,7 +3,7 @@ import { MISHAPS, USER_MOVES } from './phoneMoves';
 import { calmDown, judge } from './verdict';
 import { World } from './world';
 
-const STEPS = 70;
+const RUN_LENGTHS = [20, 25, 40, 75];
 
 async function step(world: World, faultPercent: number) {
   const { dice, network } = world;
@@ -37,7 +37,7 @@ export async function simulate(seed: number) {
   let failure: Error | undefined;
   try {
     await calmDown(world, 1);
-    for (let count = 0; count < STEPS; count += 1) await step(world, faultPercent);
+    for (let left = world.dice.pick(RUN_LENGTHS); left > 0; left -= 1) await step(world, faultPercent);
     await judge(world);
   } catch (error) {
     failure = error;
