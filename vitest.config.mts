@@ -9,7 +9,7 @@ export default defineConfig({
     projects: [
       project('domain', ['domain/**/*.test.ts']),
       project('backend', ['backend/**/*.test.ts']),
-      project('app', ['app/**/*.test.ts', 'e2e/simulation/**/*.test.ts']),
+      project('app', ['app/**/*.test.ts', 'e2e/{simulation,releases}/**/*.test.ts']),
       project('browser', ['e2e/browser/**/*.test.ts'], {
         globalSetup: 'e2e/browser/support/prepare.ts',
         testTimeout: 120_000,
