@@ -1,5 +1,12 @@
 import type { z } from 'zod';
-import { parseOrRefuse, projectSchema, publicHolidaySchema, taskSchema, type ResourceName } from '../../../domain';
+import {
+  parseOrRefuse,
+  projectSchema,
+  publicHolidaySchema,
+  taskSchema,
+  type Page,
+  type ResourceName,
+} from '../../../domain';
 import type { Backend } from '../config/backend';
 import type { Tx } from '../config/writeQueue';
 import { addPublicHoliday, holidayChangesSchema, revisePublicHoliday } from '../services/office/holidays';
@@ -85,8 +92,10 @@ export const officePageRoute = (path: string, resource: ResourceName): Route => 
   reply: pageShape(shapeOf(resource)),
   async answer({ backend, request }, workspace) {
     const query = parseOrRefuse(pageQuerySchema, request.query);
-    const { bodies, ...page } = await readPage(backend.db, workspace, resource, query);
-    return { items: bodies.map((body) => forOffice(JSON.parse(body))), ...page };
+    const json = await readPage(backend.db, workspace, resource, query);
+    if (resource !== 'me') return json;
+    const page: Page<object> = JSON.parse(Buffer.concat(json).toString());
+    return { ...page, items: page.items.map(forOffice) };
   },
 });
 

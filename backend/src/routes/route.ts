@@ -4,7 +4,7 @@ import { idSchema, RuleError } from '../../../domain';
 import type { Backend } from '../config/backend';
 import { sessionIdOf } from '../middleware/access';
 import { readJson } from '../middleware/bodies';
-import { sendJpeg, sendJson } from '../middleware/replies';
+import { sendJpeg, sendJson, sendJsonPieces } from '../middleware/replies';
 import { actorOf } from '../services/auth/sessions';
 import { wholeWorkspace, type Actor, type Scope } from '../services/scope';
 
@@ -18,8 +18,8 @@ export interface Call {
   body: unknown;
 }
 
-/** An object is sent as JSON, a string is JSON already, and a buffer is a JPEG. */
-type Answer = Promise<object | string | Buffer>;
+/** An object is sent as JSON, a list of buffers is JSON already, and one buffer is a JPEG. */
+type Answer = Promise<object | Buffer[] | Buffer>;
 
 /** One route, from which both the server and the OpenAPI document are made. */
 export type Route = {
@@ -55,6 +55,7 @@ export function handlerOf(backend: Backend, route: Route): RequestHandler<{ id?:
     const body = route.body && route.body !== 'image' ? await readJson(request, response) : undefined;
     const reply = await answer({ backend, request, response, id, body });
     if (Buffer.isBuffer(reply)) sendJpeg(response, reply);
-    else sendJson(response, typeof reply === 'string' ? reply : JSON.stringify(reply));
+    else if (Array.isArray(reply)) sendJsonPieces(response, reply);
+    else sendJson(response, JSON.stringify(reply));
   };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { parseOrRefuse, RESOURCE_NAMES, RuleError, writeMetaSchema, type ResourceName } from '../../../domain';
 import { readChanges } from '../services/sync/changes';
-import { pageJson, pageQuerySchema, readPage } from '../services/sync/pages';
+import { pageQuerySchema, readPage } from '../services/sync/pages';
 import { POLICIES, type WritableResource } from '../services/sync/policies';
 import { writeRecord } from '../services/sync/writeRecord';
 import type { Route } from './route';
@@ -14,8 +14,8 @@ const pageRoute = (resource: ResourceName): Route => ({
   access: 'user',
   query: pageQuerySchema,
   reply: pageShape(RECORD_SHAPES[resource]),
-  answer: async ({ backend, request }, actor) =>
-    pageJson(await readPage(backend.db, actor, resource, parseOrRefuse(pageQuerySchema, request.query))),
+  answer: ({ backend, request }, actor) =>
+    readPage(backend.db, actor, resource, parseOrRefuse(pageQuerySchema, request.query)),
 });
 
 const anyRecordSchema = z.looseObject({ id: z.unknown().optional() });

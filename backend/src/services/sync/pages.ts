@@ -1,13 +1,5 @@
 import { z } from 'zod';
-import {
-  FIRST_CURSOR,
-  instantSchema,
-  LIMITS,
-  RESOURCES,
-  toInstant,
-  type Instant,
-  type ResourceName,
-} from '../../../../domain';
+import { FIRST_CURSOR, instantSchema, LIMITS, RESOURCES, toInstant, type ResourceName } from '../../../../domain';
 import { prepared } from '../../config/prepared';
 import type { Database } from '../../config/tables';
 import { listOf, selectList, type BodyQuery, type ListValues, type Owners } from '../records/find';
@@ -22,15 +14,8 @@ export const pageQuerySchema = z.object({
 });
 export type PageQuery = z.output<typeof pageQuerySchema>;
 
-/** A page whose records are still the JSON text that was stored. */
-export interface TextPage {
-  bodies: string[];
-  cursor: Instant;
-  hasMore: boolean;
-}
-
 // Rows are read in steps and a page ends early once it is this long, so records full of text cannot fill the memory.
-const ROWS_PER_STEP = 500;
+const ROWS_PER_STEP = 200;
 const PAGE_CHARACTERS = 4_000_000;
 
 const rowsAfter = prepared(
@@ -50,30 +35,36 @@ const rowsAfter = prepared(
   },
 );
 
+/**
+ * A `Page` as JSON, in pieces. The records stay the text that was stored, and each step becomes bytes at once: as one
+ * string, a page is copied several times and costs more than reading it.
+ */
 export async function readPage(
   db: Database,
   scope: Scope,
   resource: ResourceName,
   { updatedSince, limit }: PageQuery,
-): Promise<TextPage> {
+): Promise<Buffer[]> {
   const [list, owners] = listOf(scope, resource);
   const readsBothWays = owners === 'user' && RESOURCES[resource].audience === 'correspondents';
-  const bodies: string[] = [];
+  const pieces: Buffer[] = [];
   let stamp = Date.parse(updatedSince);
-  let characters = 0;
-  const page = (hasMore: boolean): TextPage => ({ bodies, cursor: toInstant(stamp), hasMore });
+  let [records, characters] = [0, 0];
   for (;;) {
-    const count = Math.min(ROWS_PER_STEP, limit - bodies.length) + 1;
+    const count = Math.min(ROWS_PER_STEP, limit - records) + 1;
     const rows = await rowsAfter(db, { ...list, stamp, count }, readsBothWays ? 'correspondent' : owners);
+    let text = pieces.length === 0 ? '{"items":[' : '';
+    let hasMore = false;
     for (const { body, stored_at } of rows) {
-      if (bodies.length === limit || characters > PAGE_CHARACTERS) return page(true);
-      bodies.push(body);
+      hasMore = records === limit || characters > PAGE_CHARACTERS;
+      if (hasMore) break;
+      text += records === 0 ? body : `,${body}`;
+      records += 1;
       characters += body.length;
       stamp = stored_at;
     }
-    if (rows.length < count) return page(false);
+    const isLast = hasMore || rows.length < count;
+    pieces.push(Buffer.from(isLast ? `${text}],"cursor":"${toInstant(stamp)}","hasMore":${hasMore}}` : text));
+    if (isLast) return pieces;
   }
 }
-
-export const pageJson = ({ bodies, cursor, hasMore }: TextPage): string =>
-  `{"items":[${bodies.join(',')}],"cursor":"${cursor}","hasMore":${hasMore}}`;
