@@ -60,6 +60,15 @@ export async function findUserId(db: Database, { workspaceId }: Scope, email: st
   return (await accounts.where('email', '=', email).executeTakeFirst())?.id;
 }
 
+export async function countActivePeople(db: Database, { workspaceId }: Scope): Promise<number> {
+  const { count } = await db
+    .selectFrom('accounts')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where((row) => row.and({ workspace_id: workspaceId, active: 1 }))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 async function checkEmailFree(db: Database, workspace: Scope, email: string): Promise<void> {
   if (await findUserId(db, workspace, email)) throw new RuleError('already_exists', 'email');
 }

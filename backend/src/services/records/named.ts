@@ -1,7 +1,7 @@
 import type { Records } from '../../../../domain';
 import type { Database } from '../../config/tables';
 import type { Scope } from '../scope';
-import { findAll } from './find';
+import { findAll, getRecord } from './find';
 
 type Named = 'me' | 'users' | 'projects' | 'tasks';
 
@@ -19,3 +19,14 @@ export const findById = async <R extends Named>(
   resource: R,
 ): Promise<Map<string, Records[R]>> =>
   new Map((await findAll(db, scope, resource)).map((record) => [record.id, record]));
+
+/** The names of the owners of a page of records, by user id, without reading the whole staff. */
+export async function ownerNames(
+  db: Database,
+  scope: Scope,
+  records: { userId: string }[],
+): Promise<Map<string, string>> {
+  const ids = [...new Set(records.map(({ userId }) => userId))];
+  const owners = await Promise.all(ids.map((id) => getRecord(db, scope, 'users', id)));
+  return new Map(owners.map(({ id, name }) => [id, name]));
+}

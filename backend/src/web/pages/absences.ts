@@ -11,7 +11,7 @@ import { InputError } from '../../input/InputError';
 import { holidayBookOf } from '../../services/holidayBook';
 import { decideAbsence } from '../../services/office/absences';
 import { findByDay, findUnfinished, getRecord } from '../../services/records/find';
-import { findById } from '../../services/records/named';
+import { ownerNames } from '../../services/records/named';
 import { queryOf, type Page, type Reply, type Visit } from '../page';
 import type { Submission } from '../submission';
 import { button, buttons, form, hidden } from '../view/form';
@@ -94,8 +94,8 @@ export const absencesPage: Page = {
       visit,
       showsDecided ? (await decidedIn(visit, year)).sort(byStart).reverse() : pending,
     );
-    const people = await findById(visit.backend.db, visit.scope, 'users');
-    const rows = await Promise.all(shown.map((request) => row(visit, request, people.get(request.userId)?.name ?? '')));
+    const names = await ownerNames(visit.backend.db, visit.scope, shown);
+    const rows = await Promise.all(shown.map((request) => row(visit, request, names.get(request.userId) ?? '')));
     const empty = showsDecided ? `No decided request falls in ${year}.` : 'No request is waiting.';
     return {
       title: 'Absences',

@@ -1,4 +1,5 @@
 import { yearOf, yearPeriod } from '../../../../domain';
+import { countActivePeople } from '../../services/office/people';
 import { findAll, findByDay, findUnfinished } from '../../services/records/find';
 import type { Page } from '../page';
 import { count } from '../view/format';
@@ -12,7 +13,7 @@ export const overviewPage: Page = {
     if (actor.role !== 'office') return { to: '/web/receipts' };
     const absences = (await findUnfinished(db, scope, 'absences')).length;
     const receipts = (await findUnfinished(db, scope, 'receipts')).length;
-    const people = (await findAll(db, scope, 'users')).filter(({ deleted }) => !deleted).length;
+    const people = await countActivePeople(db, scope);
     const projects = (await findAll(db, scope, 'projects')).filter(({ deleted, active }) => active && !deleted).length;
     const { first, last } = yearPeriod(yearOf(today));
     const holidays = (await findByDay(db, scope, 'public-holidays', first, last)).length;

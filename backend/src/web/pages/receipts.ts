@@ -1,6 +1,6 @@
 import { yearPeriod, type Receipt } from '../../../../domain';
 import { findByDay, findUnfinished } from '../../services/records/find';
-import { findById } from '../../services/records/named';
+import { ownerNames } from '../../services/records/named';
 import { queryOf, type Page, type Visit } from '../page';
 import { joined, showDate } from '../view/format';
 import { html } from '../view/html';
@@ -31,13 +31,13 @@ export const receiptsPage: Page = {
     const { year, links: years } = yearChoice(visit);
     const waiting = await waitingReceipts(visit);
     const { shown, links } = paged(visit, showsSubmitted ? await submittedReceipts(visit, year) : waiting);
-    const owners = visit.actor.role === 'office' ? await findById(visit.backend.db, visit.scope, 'users') : undefined;
+    const owners = visit.actor.role === 'office' ? await ownerNames(visit.backend.db, visit.scope, shown) : undefined;
     const rows = shown.map((receipt) =>
       item({
         to: receiptPath(receipt),
         start: html`<img src="${receiptPath(receipt)}/image?size=thumb" alt="" loading="lazy" />`,
         title: receiptTitle(receipt),
-        detail: joined(receipt.date ? showDate(receipt.date) : 'No date', owners?.get(receipt.userId)?.name),
+        detail: joined(receipt.date ? showDate(receipt.date) : 'No date', owners?.get(receipt.userId)),
         figure: receiptAmount(receipt),
       }),
     );
