@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { CompiledQuery } from 'kysely';
 import { addDays, blankEntry, toInstant, type Draft, type Records, type ResourceName } from '../../domain';
 import type { Backend } from '../src/config/backend';
+import type { Database, RecordRow } from '../src/config/tables';
 import { beginSession } from '../src/services/auth/sessions';
 import { issueTokens } from '../src/services/auth/tokens';
 import { addPerson, preparePerson } from '../src/services/office/people';
@@ -10,6 +12,16 @@ import { storeRow } from '../src/services/records/save';
 const ROWS_PER_STATEMENT = 1_000;
 const ROWS_PER_WRITE = 20_000;
 
+/** Building a statement of a thousand rows costs more than running it, so each length is built once. */
+function rowInserter() {
+  const statements = new Map<number, string>();
+  return (db: Database, rows: RecordRow[]) => {
+    const text = statements.get(rows.length) ?? db.insertInto('records').values(rows).compile().sql;
+    statements.set(rows.length, text);
+    return db.executeQuery(CompiledQuery.raw(text, rows.flatMap(Object.values)));
+  };
+}
+
 /** Stores new records as they are, without asking any rule. `drafts` may be a generator of millions. */
 export async function seedRecords<R extends ResourceName>(
   backend: Backend,
@@ -18,6 +30,7 @@ export async function seedRecords<R extends ResourceName>(
   drafts: Iterable<Draft<Records[R]>>,
 ) {
   const source = drafts[Symbol.iterator]();
+  const insert = rowInserter();
   let next = source.next();
   while (!next.done) {
     await backend.write(async (tx) => {
@@ -28,7 +41,7 @@ export async function seedRecords<R extends ResourceName>(
           const stamps = { updatedAt: toInstant(tx.now), version: 'seeded', storedAt: toInstant(tx.nextStamp()) };
           rows.push(rowOf(workspaceId, resource, { ...next.value, ...stamps } as Records[R]));
         }
-        await tx.db.insertInto('records').values(rows).execute();
+        await insert(tx.db, rows);
         for (const row of rows) newest.set(`${row.owner_id} ${row.recipient_id}`, row);
       }
       // Storing each reader's newest row once more moves the cursors.
