@@ -7,7 +7,7 @@ const scene = setScene();
 const pageAfter = (resource, cursor, limit = '') =>
   scene.api.must('get', `/${resource}?updatedSince=${cursor}&limit=${limit}`);
 
-test.each([1_200, 501, 500, 499])(
+test.each([1_200, 402, 202, 201, 200])(
   'pages of %i lose nothing at their edges, though the clock stands still',
   async (limit) => {
     await seedRecords(
