@@ -31,7 +31,7 @@ export function useWorkNames({ projectId, taskId }: Pick<Work, 'projectId' | 'ta
 }
 
 /** The entries of this month and the one before, which is all that Today ever loads. */
-export function useLatestEntries(): TimeEntry[] | undefined {
+function useLatestEntries(): TimeEntry[] | undefined {
   const month = monthOf(useDay().today);
   return useRecords('time-entries', [monthOf(addDays(`${month}-01`, -1)), month]);
 }

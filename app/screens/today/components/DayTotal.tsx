@@ -18,7 +18,7 @@ export function DayTotal({ entries }: { entries: TimeEntry[] | undefined }): Rea
   return (
     <View className="flex-1 gap-1">
       <Text variant="label" color="muted" numberOfLines={2}>
-        {[t('time.today.booked'), target && dayOffText(target)].filter(Boolean).join(' · ')}
+        {(target && dayOffText(target)) ?? t('time.today.booked')}
       </Text>
       <View className="min-h-11 flex-row flex-wrap items-baseline gap-x-2">
         {entries && (
