@@ -114,7 +114,7 @@ test('a timer counts on when the phone changes its zone', async () => {
   await startTimerOn(phone, 'Website');
   phone.hardware.zone = 'America/New_York';
   await phone.passTime(480 * MINUTE);
-  await shows('running-timer', /8:00:\d\d.*Running since 03:0/);
+  await shows('running-timer', /8:00:\d\d.*Since 03:0/);
   await phone.press('stop-timer');
   await shows('entry-duration', '8:00');
 });

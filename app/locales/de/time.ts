@@ -35,6 +35,7 @@ export const time: Translation<typeof english> = {
     idleHint: 'Zum Starten ein Projekt wählen.',
     running: 'läuft',
     since: 'Läuft seit {{time}}',
+    sinceShort: 'Seit {{time}}',
     editHint: 'Ändert Projekt, Beschreibung oder Beginn',
     stopped: 'Timer bei {{duration}} gestoppt.',
   },

@@ -32,6 +32,7 @@ export const time = {
     idleHint: 'Choose a project to start one.',
     running: 'running',
     since: 'Running since {{time}}',
+    sinceShort: 'Since {{time}}',
     editHint: 'Changes its project, description or start',
     stopped: 'Timer stopped at {{duration}}.',
   },

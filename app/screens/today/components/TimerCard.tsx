@@ -46,7 +46,9 @@ function Running({ entry, startedAt }: { entry: TimeEntry; startedAt: string }):
           {joined(names.task, entry.description)}
         </Text>
         <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
-          <Text variant="caption">{t('time.timer.since', { time: momentOn(format, Date.parse(startedAt), day) })}</Text>
+          <Text variant="caption">
+            {t('time.timer.sinceShort', { time: momentOn(format, Date.parse(startedAt), day) })}
+          </Text>
           <SyncBadge resource="time-entries" id={entry.id} />
         </View>
       </View>
