@@ -62,7 +62,7 @@ async function cleanCopy(photo: Photo, crop: Crop, pass: (typeof PASSES)[number]
 }
 
 /** The paper's edges and creases come out as doubtful scraps of a letter or two. */
-const isPrint = ({ text, confidence }: Word): boolean => confidence > 50 || /\d|[€£$¥]|\w{3}/.test(text);
+const isPrint = ({ text, confidence }: Word): boolean => confidence > 50 || /\d|\w{3}/.test(text);
 
 export const textRecognizer: TextRecognizer = {
   passes: PASSES.length,

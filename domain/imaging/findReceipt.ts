@@ -18,6 +18,7 @@ const NOISE = 5;
 const FAINTEST_PRINT = 0.07;
 const FEWEST_PRINT_PIXELS = 40;
 const SMALLEST_WORD = 6;
+const LONGEST_WORD = 40;
 const SMALLEST_AREA = 30;
 const WIDEST_FOLD = 12;
 const SMALLEST_SHEET = 0.03;
@@ -102,7 +103,10 @@ function printLike(sheet: Area, areas: Area[], ink: Float32Array, ground: GreyIm
       if ((ink[i] ?? 0) > faintest && (ground.data[i] ?? 0) > darkest) mask[i] = 1;
     }
   }
-  return findRegions(mask, ground).filter(({ pixels }) => pixels.length >= SMALLEST_WORD);
+  // A dark line along the picture's border is a scanner's or a table's edge.
+  const isRim = (mark: Box): boolean =>
+    bordersTouched(mark, ground) > 0 && Math.max(mark.width, mark.height) > LONGEST_WORD;
+  return findRegions(mask, ground).filter((mark) => mark.pixels.length >= SMALLEST_WORD && !isRim(mark));
 }
 
 /** Where the receipt is in a small copy of its photo. When unsure it keeps more, up to the whole photo. */

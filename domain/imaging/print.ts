@@ -4,6 +4,8 @@ import { findRegions } from './regions';
 
 /** Below this, a ground is too dark for its marks to be anything but noise. */
 const DARKEST_GROUND = 40;
+/** Stretching a smaller range to black and white would turn the grain of a table into print. */
+const FAINTEST_INK = 70;
 const STEEPEST_TILT = 25;
 const FEWEST_LETTERS = 8;
 
@@ -23,7 +25,7 @@ export function flattenLight(image: GreyImage, radius: number): GreyImage {
     return 255 - (255 * (light - value)) / Math.max(light, DARKEST_GROUND);
   });
   const white = darkestLevel(even, 0.35);
-  const black = Math.min(darkestLevel(even, 0.01), white - 30);
+  const black = Math.min(darkestLevel(even, 0.01), white - FAINTEST_INK);
   const levels = Uint8ClampedArray.from({ length: 256 }, (_, value) => (255 * (value - black)) / (white - black));
   return { ...image, data: even.map((value) => levels[value] ?? 0) };
 }

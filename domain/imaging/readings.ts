@@ -45,11 +45,8 @@ export function combineReadings(readings: readonly Reading[]): ReceiptSuggestion
   };
 }
 
-/** Whether another pass is not worth the wait: the total was read twice, in two places or by two passes. */
+/** Whether another pass is not worth the wait: two agree on the total. */
 export function isConvincing(readings: readonly Reading[]): boolean {
-  const { amount, date } = combineReadings(readings);
-  const agreeing = readings.filter(({ suggestion }) => amount && suggestion.amount === amount);
-  const [first, second] = agreeing;
-  if (!amount || !first) return false;
-  return !!second || (readings.length === 1 && date !== null && timesPrinted(amount, first) > 1);
+  const amounts = readings.flatMap(({ suggestion }) => suggestion.amount ?? []);
+  return new Set(amounts).size < amounts.length;
 }
