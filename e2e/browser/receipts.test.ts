@@ -1,43 +1,14 @@
 import sharp from 'sharp';
 import { differenceOf, photograph, TAXI_ROWS, withExif } from '../support/receiptPhotos';
-import { openDevice, startCompany } from './support';
+import { startCompany } from './support';
+import { openReceiptsTab } from './support/receipts';
 
 const company = await startCompany({ now: '2027-03-05T09:00:00+01:00' });
 afterAll(company.close);
 const taxi = await photograph({ tilt: 5 });
 const UPLOAD = /^POST \/receipts\/.*\/image/;
 
-async function openReceipts(options = {}) {
-  const person = options.as ?? (await company.hire());
-  const device = await openDevice(company, { ...options, as: person });
-  await device.byId('tab-receipts').click();
-  const choose = async (button, buffer) => {
-    const [chooser] = await Promise.all([device.page.waitForEvent('filechooser'), device.byId(button).click()]);
-    await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
-  };
-  const uploaded = async (count = 1) => {
-    const waiting = async () => (await person.list('receipts')).filter(({ state }) => state === 'pending_web');
-    await expect.poll(waiting).toHaveLength(count);
-    const receipt = (await waiting()).at(-1);
-    return { receipt, image: (await person.api.download(`/receipts/${receipt.id}/image`)).body };
-  };
-  return {
-    ...device,
-    person,
-    choose,
-    uploaded,
-    scan: (buffer = taxi.bytes) => choose('receipt-scan', buffer),
-    valueOf: (field) => device.byId(`receipt-${field}`).inputValue(),
-    whenRead: () => device.byId('receipt-read').waitFor({ timeout: 90_000 }),
-    /** With both typed, saving does not wait for the reading. */
-    async typeAndSave(amount = '9.90') {
-      await device.byId('receipt-amount').fill(amount);
-      await device.byId('receipt-date').fill('4.3.27');
-      await device.byId('receipt-save').click();
-      await device.byId('receipt-save').waitFor({ state: 'hidden' });
-    },
-  };
-}
+const openReceipts = (options = {}) => openReceiptsTab(company, taxi.bytes, options);
 
 test('acceptance 8: a scanned "TOTAL 23.40" is suggested, uploaded and then read-only', async () => {
   const app = await openReceipts();
