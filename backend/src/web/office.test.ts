@@ -144,3 +144,12 @@ describe('downloads', () => {
     expect(page.fault('last')).toContain('must not be before');
   });
 });
+
+test('the overview counts active people, and the lists name whose request or receipt it is', async () => {
+  await company.office.api.must('put', `/office/users/${(await company.addUser()).id}`, { deleted: true });
+  await create('absences', { type: 'holiday', startDate: '2027-05-03', endDate: '2027-05-07' });
+  await uploadReceipt(person);
+  expect((await office.get('/web/')).text).toContain('People 2 people');
+  for (const path of ['/web/absences', '/web/receipts'])
+    expect((await office.get(path)).text).toContain(person.user.name);
+});
