@@ -1,4 +1,8 @@
-import { addYears, getISOWeek, lightFormat, startOfISOWeek } from 'date-fns';
+// By path, since the app's bundler would ship all of date-fns for its index.
+import { addYears } from 'date-fns/addYears';
+import { getISOWeek } from 'date-fns/getISOWeek';
+import { lightFormat } from 'date-fns/lightFormat';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 /** A calendar day, `YYYY-MM-DD`. Text order is date order. */
 export type IsoDate = string;
