@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Portal } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastBar } from './components/ToastBar';
+import { LocaleFormat } from './context/format';
 import { useLanguage } from './hooks/useLanguage';
 import { usePreferences } from './hooks/usePreferences';
 import { useSessionState } from './hooks/useSession';
@@ -35,13 +36,15 @@ export function App(): ReactElement | null {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queries}>
-          <Themed choice={theme}>
-            {/* A host of their own keeps sheets and dialogs under the toast. */}
-            <Portal.Host>
-              <Root state={state} />
-            </Portal.Host>
-            <ToastBar key={state.status} />
-          </Themed>
+          <LocaleFormat>
+            <Themed choice={theme}>
+              {/* A host of their own keeps sheets and dialogs under the toast. */}
+              <Portal.Host>
+                <Root state={state} />
+              </Portal.Host>
+              <ToastBar key={state.status} />
+            </Themed>
+          </LocaleFormat>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

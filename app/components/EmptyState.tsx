@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
 import type { IconName } from '../theme/icons';
 import type { Tone } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
@@ -39,7 +38,14 @@ export function Loading({ message }: { message?: string }): ReactElement {
   const { accent } = usePalette().tones.blue;
   return (
     <View className="items-center gap-4 px-4 py-12">
-      <ActivityIndicator size={32} color={accent} aria-label={message ?? t('common.loading')} />
+      {/* Paper's spinner runs on a browser's main thread, also at the unseen end of a list. */}
+      <ActivityIndicator
+        accessible
+        role="progressbar"
+        size="large"
+        color={accent}
+        aria-label={message ?? t('common.loading')}
+      />
       {message ? (
         <Text color="muted" className="text-center">
           {message}

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '../theme/icons';
 import type { Tone } from '../theme/tokens';
@@ -7,7 +7,7 @@ import { usePalette } from '../theme/usePalette';
 import { inkOf, type Ink } from './Text';
 
 /** Hidden from screen readers: the text or label beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   color = 'muted',
@@ -17,7 +17,7 @@ export function Icon({
   color?: Ink;
 }): ReactElement {
   return <Ionicons name={name} size={size} color={inkOf(usePalette(), color)} aria-hidden />;
-}
+});
 
 interface IconCircleProps {
   icon: IconName;
@@ -26,7 +26,12 @@ interface IconCircleProps {
   solid?: boolean;
 }
 
-export function IconCircle({ icon, tone = 'blue', size = 40, solid = false }: IconCircleProps): ReactElement {
+export const IconCircle = memo(function IconCircle({
+  icon,
+  tone = 'blue',
+  size = 40,
+  solid = false,
+}: IconCircleProps): ReactElement {
   const colors = usePalette().tones[tone];
   return (
     <View
@@ -36,4 +41,4 @@ export function IconCircle({ icon, tone = 'blue', size = 40, solid = false }: Ic
       <Icon name={icon} size={Math.max(18, size / 2)} color={solid ? 'onSolid' : tone} />
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Image } from 'react-native';
 
-export function Logo({ size }: { size: number }): ReactElement {
+export const Logo = memo(function Logo({ size }: { size: number }): ReactElement {
   return <Image source={require('../../assets/logo.png')} aria-hidden style={{ width: size, height: size }} />;
-}
+});

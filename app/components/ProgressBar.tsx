@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
@@ -11,7 +11,7 @@ interface ProgressBarProps {
   tone?: Tone;
 }
 
-export function ProgressBar({ share, label, tone = 'blue' }: ProgressBarProps): ReactElement {
+export const ProgressBar = memo(function ProgressBar({ share, label, tone = 'blue' }: ProgressBarProps): ReactElement {
   const percent = Math.round(Math.min(1, Math.max(0, share || 0)) * 100);
   const { accent } = usePalette().tones[tone];
   return (
@@ -27,4 +27,4 @@ export function ProgressBar({ share, label, tone = 'blue' }: ProgressBarProps): 
       <View className="h-full rounded-full" style={{ width: `${percent}%`, backgroundColor: accent }} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from 'react-native-paper';
 import type { IconName } from '../theme/icons';
@@ -13,7 +13,7 @@ interface StatusChipProps {
   testID?: string;
 }
 
-export function StatusChip({ label, tone, icon, testID }: StatusChipProps): ReactElement {
+export const StatusChip = memo(function StatusChip({ label, tone, icon, testID }: StatusChipProps): ReactElement {
   const { tint, text } = usePalette().tones[tone];
   // The wrapper is what a screen reader meets: Paper would announce a chip without an action as a disabled button.
   return (
@@ -38,4 +38,4 @@ export function StatusChip({ label, tone, icon, testID }: StatusChipProps): Reac
       </Chip>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ResourceName } from '../../domain';
@@ -9,7 +9,13 @@ import { StatusChip } from './StatusChip';
 import { Text } from './Text';
 
 /** Nothing for a synced record, a chip for one that waits, and the server's reason for one that was refused. */
-export function SyncBadge({ resource, id }: { resource: ResourceName; id: string }): ReactElement | null {
+export const SyncBadge = memo(function SyncBadge({
+  resource,
+  id,
+}: {
+  resource: ResourceName;
+  id: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   const sync = useRecordSync(resource, id);
   if (sync === 'synced') return null;
@@ -24,4 +30,4 @@ export function SyncBadge({ resource, id }: { resource: ResourceName; id: string
       </Text>
     </View>
   );
-}
+});

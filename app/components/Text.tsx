@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { FONTS, type Palette, type Tone, type Weight } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
@@ -31,7 +31,14 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
-export function Text({ variant = 'body', color, weight, tabular, style, ...props }: TextProps): ReactElement {
+export const Text = memo(function Text({
+  variant = 'body',
+  color,
+  weight,
+  tabular,
+  style,
+  ...props
+}: TextProps): ReactElement {
   const { size, line, ...usual } = VARIANTS[variant];
   const palette = usePalette();
   return (
@@ -50,4 +57,4 @@ export function Text({ variant = 'body', color, weight, tabular, style, ...props
       ]}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 export { Banner } from './Banner';
+export { BelowFold } from './BelowFold';
 export { Button, IconButton } from './Button';
 export { Card, SectionHeading } from './Card';
 export { Checkbox } from './Checkbox';

@@ -1,10 +1,10 @@
-import { useLocales } from 'expo-localization';
-import { useTranslation } from 'react-i18next';
-import { formatIn, type Format } from '../locales/format';
+import { useContext } from 'react';
+import { CurrentFormat } from '../context/format';
+import type { Format } from '../locales/format';
 
 /** Dates, times, numbers and money in the chosen language, as the device's region writes them. */
 export function useFormat(): Format {
-  const { language } = useTranslation().i18n;
-  const [{ regionCode }] = useLocales();
-  return formatIn(regionCode ? `${language}-${regionCode}` : language);
+  const format = useContext(CurrentFormat);
+  if (!format) throw new Error('This part must be inside LocaleFormat.');
+  return format;
 }

@@ -1,4 +1,4 @@
-import { SINGLE_SHELF, type User } from '../../domain';
+import { addDays, dateAt, monthOf, RESOURCE_NAMES, SINGLE_SHELF, type User } from '../../domain';
 import { JsonStorage, STORAGE_ROOT } from '../store/jsonStorage';
 import { LocalStore } from '../store/localStore';
 import { folderOf, TokenVault, type SavedSession } from '../store/savedSession';
@@ -45,7 +45,13 @@ export class Session {
 
   async open(): Promise<void> {
     await this.store.open();
-    await this.store.load('me', [SINGLE_SHELF]);
+    // With the small resources and the latest entries at hand, Today is drawn once, and not again as each arrives.
+    const month = monthOf(dateAt(this.device.moment()));
+    await Promise.all([
+      ...RESOURCE_NAMES.map((resource) => this.store.load(resource, [SINGLE_SHELF])),
+      this.store.load('time-entries', [monthOf(addDays(`${month}-01`, -1)), month]),
+      this.store.load('presence', [month]),
+    ]);
     await this.uploads.open();
     void this.sync.run();
   }

@@ -44,13 +44,14 @@ it('writes as many bytes for a save with 2,500 entries as with 10', async () => 
   expect(written[1]).toBe(written[0]);
 });
 
-it('opens and totals a long history without reading it', async () => {
+it('opens and totals a long history, reading only its latest month', async () => {
   const { mine } = await withHistory(2_500);
   mine.onRead = vi.fn();
   await mine.restart();
   const tallies = Object.values(mine.session.store.view('time-entries').tallies());
   expect(tallies.reduce((sum, seconds) => sum + seconds)).toBe(2_500 * 5_400);
-  expect(mine.onRead).not.toHaveBeenCalledWith(expect.stringContaining('time-entries/shelf'));
+  const months = mine.onRead.mock.calls.flatMap(([key]) => key.split('time-entries/shelf/').slice(1));
+  expect(months).toEqual(['2027-02']);
 });
 
 it('withholds only an unreadable month, and pulls it again', async () => {

@@ -168,5 +168,5 @@ test('a long history is drawn as it is scrolled, back to its oldest month', asyn
       return device.byText('Note 0').count();
     })
     .toBe(1);
-  expect(await device.byId('unread-thread').count()).toBeLessThan(80);
+  await expect.poll(() => device.byId('unread-thread').count()).toBeLessThan(80);
 });

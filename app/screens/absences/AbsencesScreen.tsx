@@ -43,6 +43,8 @@ export function AbsencesScreen(): ReactElement {
         <FlatList
           {...body}
           data={rows}
+          initialNumToRender={4}
+          windowSize={7}
           keyExtractor={({ request }) => request.id}
           renderItem={({ item }) => <RequestCard {...item} calendar={book.calendar} />}
           ListHeaderComponent={

@@ -11,7 +11,7 @@ import {
   type IsoDate,
   type Ledger,
 } from '../../../domain';
-import { IconButton, Loading, Screen, Stepper } from '../../components';
+import { BelowFold, IconButton, Loading, Screen, Stepper } from '../../components';
 import { useLedger } from '../../hooks/useBalance';
 import { useDay } from '../../hooks/useClock';
 import { useFormat } from '../../hooks/useFormat';
@@ -34,11 +34,13 @@ function MonthBody({ sheet, ledger }: { sheet: MonthDays; ledger: Ledger }): Rea
     <>
       <MonthSummary balance={balance} present={present} />
       <MonthCalendar month={month} days={days} today={ledger.today} />
-      {weeks.map((week) => (
-        <WeekCard key={week.first} week={week} today={ledger.today} presentOn={presentOn} />
-      ))}
-      <RoundingNote total={balance} parts={weeks} />
-      <WorkedOutCard period={monthPeriod(month)} figures={balance} ledger={ledger} />
+      <BelowFold>
+        {weeks.map((week) => (
+          <WeekCard key={week.first} week={week} today={ledger.today} presentOn={presentOn} />
+        ))}
+        <RoundingNote total={balance} parts={weeks} />
+        <WorkedOutCard period={monthPeriod(month)} figures={balance} ledger={ledger} />
+      </BelowFold>
     </>
   );
 }

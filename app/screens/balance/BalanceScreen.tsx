@@ -10,7 +10,7 @@ import {
   yearPeriod,
   type Ledger,
 } from '../../../domain';
-import { Loading, Screen, StatTile } from '../../components';
+import { BelowFold, Loading, Screen, StatTile } from '../../components';
 import { useLedger, useYearDays } from '../../hooks/useBalance';
 import { useDay } from '../../hooks/useClock';
 import { useFormat } from '../../hooks/useFormat';
@@ -58,9 +58,11 @@ function YearBody({ year, ledger }: { year: number; ledger: Ledger }): ReactElem
       </View>
       {isCurrent && <TodayOutlookCard ledger={ledger} />}
       <MonthChart balance={balance} />
-      {days && <UnbookedDays key={year} days={days} today={ledger.today} />}
-      <WorkedOutCard period={yearPeriod(year)} figures={balance} ledger={ledger} />
-      {hasTotal && <RunningTotalCard total={total} />}
+      <BelowFold>
+        {days && <UnbookedDays key={year} days={days} today={ledger.today} />}
+        <WorkedOutCard period={yearPeriod(year)} figures={balance} ledger={ledger} />
+        {hasTotal && <RunningTotalCard total={total} />}
+      </BelowFold>
     </>
   );
 }

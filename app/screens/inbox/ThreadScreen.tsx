@@ -47,7 +47,13 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
   }
   return (
     <Screen title={name} scroll={false} footer={<ReplyBox key={threadId} latest={latest} />}>
-      <FlatList {...body} inverted data={messages} renderItem={({ item }) => <Bubble message={item} />} />
+      <FlatList
+        {...body}
+        inverted
+        windowSize={7}
+        data={messages}
+        renderItem={({ item }) => <Bubble message={item} />}
+      />
     </Screen>
   );
 }

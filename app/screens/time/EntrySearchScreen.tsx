@@ -28,6 +28,8 @@ export function EntrySearchScreen(): ReactElement {
       <FlatList
         {...useBodyProps({ gap: 8 })}
         data={found}
+        initialNumToRender={8}
+        windowSize={7}
         keyboardDismissMode="on-drag"
         keyExtractor={({ id }) => id}
         ListHeaderComponent={

@@ -63,6 +63,7 @@ export function Threads(): ReactElement {
         data={threads}
         keyExtractor={({ latest }) => latest.threadId}
         renderItem={({ item }) => <ThreadCard {...item} />}
+        initialNumToRender={6}
         windowSize={7}
         onEndReached={loadMore}
         ListEmptyComponent={
