@@ -1,8 +1,19 @@
 import { perform } from './actions';
 import { act, shown, startRig } from './testing/rig';
 import {
-  addEntry, changeEntry, clockInFrom, clockOutNow, deleteEntry, settleEntry, startProject, startWork, stopWork, toggleClock,
+  addEntry,
+  changeEntry,
+  clockInFrom,
+  clockOutNow,
+  deleteEntry,
+  savePresence,
+  settleEntry,
+  startProject,
+  startWork,
+  stopWork,
+  toggleClock,
 } from './timeActions';
+import { bookUnbooked } from './timeBooking';
 import { undoTimeAction } from './timeUndo';
 
 const HOUR = 3_600;
@@ -67,7 +78,9 @@ describe('undo', () => {
     const { id, startedAt } = await act(phone, startWork(rig.work));
     rig.at('09:00');
     await act(phone, await performed(phone, startWork(rig.work)));
-    expect((await rig.user.api.list('time-entries')).filter(({ deleted }) => !deleted)).toMatchObject([{ id, startedAt, seconds: 0 }]);
+    expect((await rig.user.api.list('time-entries')).filter(({ deleted }) => !deleted)).toMatchObject([
+      { id, startedAt, seconds: 0 },
+    ]);
   });
 
   test('never leaves two timers or two open presences', async () => {
@@ -93,4 +106,13 @@ describe('undo', () => {
     await act(phone, addEntry(rig.work, lasting(5)));
     await expect(act(phone, undoDelete)).rejects.toEqual(refusedAs('day_too_long'));
   });
+});
+
+test('booking the missing time leaves out what was booked since it was seen', async () => {
+  const { phone: open, work } = await startRig();
+  const phone = await open();
+  const { date } = await act(phone, savePresence(null, { from: '03:00', to: '07:00' }));
+  await act(phone, addEntry(work, lasting(1)));
+  expect(await act(phone, bookUnbooked(work, date, 4 * HOUR))).toMatchObject({ date, seconds: 3 * HOUR });
+  await expect(act(phone, bookUnbooked(work, date, 4 * HOUR))).rejects.toEqual(refusedAs('changed_meanwhile'));
 });

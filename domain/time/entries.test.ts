@@ -202,6 +202,20 @@ describe('a running timer', () => {
     },
   );
 
+  test.each([
+    ['1h', '11:00'],
+    ['1h30', '10:30'],
+    ['1,5 Std', '10:30'],
+    ['2 hours ago', '10:00'],
+    ['-20m', '11:40'],
+    ['9h', '09:00'],
+    ['9h30', '09:30'],
+    ['9 Uhr', '09:00'],
+  ])('at noon, a start typed as %j is %s', (startTime, meant) => {
+    const { startedAt } = edit(started('2027-03-01T11:55+01:00'), { startTime });
+    expect(Date.parse(startedAt)).toBe(Date.parse(`2027-03-01T${meant}+01:00`));
+  });
+
   test('its start keeps its seconds when something else is changed', () => {
     expect(edit(started('2027-03-01T11:55:40+01:00'), { description: 'Call' }).startedAt).toBe(
       '2027-03-01T10:55:40.000Z',

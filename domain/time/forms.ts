@@ -8,7 +8,7 @@ import { checkDateInReach } from './entries';
 import { formatDuration } from './format';
 import type { PresenceChange } from './presenceEditing';
 import { moveStart, startMeantBy, type Work } from './timer';
-import { orFault, readClockTime, readDuration, readEndTime } from './typed';
+import { LONGEST_TEXT, orFault, parseDuration, readClockTime, readDuration, readEndTime } from './typed';
 
 /** The editor's fields, as typed. Each is named as rules name it in a fault. */
 export interface EntryForm extends Work {
@@ -34,15 +34,19 @@ const changedFields = <T, Name extends keyof T>(form: T, before: T, names: reado
     Pick<T, Name>
   >;
 
-const MINUTES_AGO = /^(?:vor )?(.*\d ?m(?:in[a-z]*)?)(?: ago)?$/i;
+const TIME_AGO = /^(?:vor\s|[-−–])?(.*\d\s?[hms][a-z]*\.?(?:\s?\d+)?)(?:\sago)?$/i;
 
-/** A running timer's start, typed as a time of day or as minutes ago, such as "20m". */
+/** A running timer's start, typed as a time of day or as a time ago, such as "20m". */
 export function readStart(typed: string, entry: EntryDraft, moment: Moment): number {
-  const [, ago] = MINUTES_AGO.exec(typed.trim()) ?? [];
-  const seconds = ago === undefined ? null : orFault(() => readDuration(ago));
-  if (typeof seconds === 'number') return moment.now - seconds * 1000;
   const startedAt = entry.startedAt === null ? moment.now : Date.parse(entry.startedAt);
-  return startMeantBy(readClockTime(typed, 'startTime'), startedAt, moment);
+  const byClock = orFault(() => startMeantBy(readClockTime(typed, 'startTime'), startedAt, moment));
+  const [, ago = ''] = (typed.length <= LONGEST_TEXT && TIME_AGO.exec(typed.trim())) || [];
+  const seconds = parseDuration(ago);
+  const byAgo = seconds === null ? byClock : moment.now - seconds * 1000;
+  if (byAgo instanceof RuleError) throw byAgo;
+  if (byClock instanceof RuleError) return byAgo;
+  // "1h" and "9h30" can be either, and the one nearer to the present start is meant.
+  return Math.abs(byClock - startedAt) < Math.abs(byAgo - startedAt) ? byClock : byAgo;
 }
 
 function timingOf(form: EntryForm, entry: EntryDraft, moment: Moment): Timing {

@@ -1,5 +1,5 @@
 import { addDays } from '../dates';
-import type { EntryDraft, PresenceDraft } from '../records';
+import type { EntryDraft, Presence, PresenceDraft } from '../records';
 import { dateAt, msAt, type Moment } from '../zone';
 import { countedRun } from './editing';
 import { sumSeconds } from './entries';
@@ -83,4 +83,11 @@ export function likelyPresenceEnds(presence: PresenceDraft, around: Surroundings
     { reason: 'target', at: start + (around.targetSeconds - presentSeconds(others, zone)) * 1000 },
   ];
   return plausible(ends, start, moment.now);
+}
+
+/** A clock-out that was held to its first day leaves its moment only in the record's stamp. */
+export function heldClockOut(presence: Presence, { now, zone }: Moment): number | null {
+  if (presence.reviewReason !== 'end_unknown' || presence.to !== '24:00') return null;
+  const at = Math.min(Date.parse(presence.updatedAt), now);
+  return at - msAt(presence.date, presence.to, zoneOf(presence, zone)) >= 60_000 ? at : null;
 }

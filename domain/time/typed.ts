@@ -4,7 +4,7 @@ import { msAt, wallClockAt, type ClockTime } from '../zone';
 import { DAY_SECONDS, HOUR_SECONDS, twoDigits } from './format';
 
 /** No duration or time is longer, and the patterns below never see more. */
-const LONGEST_TEXT = 60;
+export const LONGEST_TEXT = 60;
 
 const NUMBER = String.raw`(\d+(?:[.,]\d*)?|[.,]\d+)`;
 const HOURS = String.raw`(?:h|hrs?|hours?|std?|stunden?)\.?`;

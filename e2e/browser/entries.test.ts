@@ -106,6 +106,18 @@ test('the task picker lists the tasks of the project, and billable follows the t
   await expect.poll(person.entries).toEqual([]);
 });
 
+test('a long project name stays inside its field on a narrow phone', async () => {
+  const person = await begin();
+  const customerName = 'Donaudampfschifffahrtsgesellschaftsbeteiligungen';
+  await person.book((await company.addProject('Warenwirtschaftssystem', 'Analyse', { customerName })).work);
+  const device = await openDevice(company, { as: person, width: 360 });
+  await device.byId('open-entry').click();
+  await device.byId('entry-project').filter({ hasText: customerName }).waitFor();
+  const overhang = (button) =>
+    button.lastElementChild.getBoundingClientRect().right - button.parentElement.getBoundingClientRect().right;
+  expect(await device.byId('entry-project').evaluate(overhang)).toBeLessThan(0);
+});
+
 test('in the week, a swipe copies or deletes, and a whole day can be copied', async () => {
   const person = await begin();
   await person.book({ description: 'Logo' });

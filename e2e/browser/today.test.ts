@@ -138,6 +138,26 @@ test('an entry is continued in one tap, and its start can be moved back', async 
   await expect.poll(person.entries).toMatchObject([{ id, description: 'Logo and fonts', startedAt: null }]);
 });
 
+test('the second half of a double tap does not reverse the first', async () => {
+  const person = await begin();
+  await person.book({ date: '2027-02-26' });
+  const device = await openDevice(company, { as: person });
+  const now = company.now();
+  await device.context.clock.setFixedTime(now);
+  for (const [id, shown] of [
+    ['clock-button', 'clock-pulse'],
+    ['quick-start', 'running-timer'],
+  ]) {
+    await device.byId(id).click();
+    await device.byId(shown).waitFor();
+    await device.byId(id).click();
+  }
+  await device.context.clock.setFixedTime(now + 2 * MINUTE);
+  await device.byId('quick-start').click();
+  await textOf(device, 'entry-duration').toEqual(['0:02']);
+  await expect.poll(person.presences).toMatchObject([{ to: null }]);
+});
+
 test('a clock-out can be undone', async () => {
   const person = await begin();
   await person.attend('08:00', null);

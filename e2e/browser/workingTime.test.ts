@@ -29,8 +29,7 @@ test('working time shows its breaks, is added, corrected and deleted offline, an
   await device.byId('presence').first().click();
   await device.byId('presence-from').fill('8.15');
   await device.byId('presence-save').click();
-  await device.button('Book 2:15').click();
-  await device.byId('entry-save').click();
+  await device.button('Book 2:15 on Website · Design').click();
   await textOf(device, 'booked-total').toEqual(['8:15']);
   await countOf(device, 'book-unbooked').toBe(0);
 
@@ -45,6 +44,45 @@ test('working time shows its breaks, is added, corrected and deleted offline, an
   await device.byId('presence-save').click();
   await device.setOffline(false);
   await expect.poll(person.shifts).toEqual(['2027-02-28 22:00-24:00', `${TODAY} 00:00-02:00`, `${TODAY} 08:15-12:00`]);
+});
+
+test('Today books the missing time on the latest work in one tap, once, and it can be undone', async () => {
+  const person = await begin(`${TODAY}T18:00`);
+  await person.attend('08:00', '12:00');
+  await person.book({ ...audit.work, date: FRIDAY });
+  const device = await openDevice(company, { as: person });
+  await textOf(device, 'book-unbooked').toEqual([expect.stringMatching(/4:00\s+Audit · Interviews/)]);
+  await device.byId('book-unbooked').evaluate((button) => (button.click(), button.click()));
+  await textOf(device, 'day-total').toEqual(['4:00']);
+  await expect.poll(person.entries).toMatchObject([{}, { ...audit.work, date: TODAY, seconds: 4 * HOUR }]);
+  await device.button('Undo').click();
+  await textOf(device, 'day-total').toEqual(['0:00']);
+});
+
+test('with no usual work, the missing time opens in the editor', async () => {
+  const person = await begin(`${TODAY}T18:00`);
+  await person.attend('08:00', '12:00');
+  const device = await openDevice(company, { as: person });
+  await device.byId('book-unbooked').click();
+  expect(await device.byId('entry-seconds').inputValue()).toBe('4:00');
+});
+
+test('the moment of a clock-out after 16 hours is still offered once the question was put off', async () => {
+  const person = await begin(`${TODAY}T11:00`);
+  await person.attend('18:00', null, '2027-02-28');
+  const device = await openDevice(company, { as: person });
+  await device.byId('clock-button').click();
+  await device.byId('end-recorded').waitFor();
+  await device.passTime(90 * MINUTE);
+  await device.restart();
+  await device.byId('set-end').click();
+  await device
+    .byId('end-recorded')
+    .filter({ hasText: /1 Mar.*11:0/ })
+    .click();
+  await expect
+    .poll(person.shifts)
+    .toEqual(['2027-02-28 18:00-24:00', expect.stringMatching(/^2027-03-01 00:00-11:0\d$/)]);
 });
 
 test('a timer left running over the weekend is ended at the clock-out in two taps', async () => {

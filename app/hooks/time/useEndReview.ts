@@ -3,6 +3,7 @@ import {
   countedRun,
   endPresenceAt,
   endRunAt,
+  heldClockOut,
   isOpen,
   likelyPresenceEnds,
   likelyTimerEnds,
@@ -29,7 +30,7 @@ export interface DayShare {
 }
 
 export interface EndOption {
-  reason: LikelyEnd['reason'] | 'now' | 'stopped' | 'keep';
+  reason: LikelyEnd['reason'] | 'now' | 'stopped' | 'recorded' | 'keep';
   at: number | null;
 }
 
@@ -60,10 +61,12 @@ export function useEndReview(record: TimeEntry | Presence): EndReview | undefine
     const last: EndOption = isOpen(record)
       ? { reason: 'now', at: moment.now }
       : { reason: 'keep', at: presenceEnd(record, zone) };
+    const held = heldClockOut(record, moment);
+    const recorded: EndOption[] = held === null ? [] : [{ reason: 'recorded', at: held }];
     return {
       start: presenceStart(record, zone),
       zone,
-      options: [...likelyPresenceEnds(record, around, moment), last],
+      options: [...likelyPresenceEnds(record, around, moment), ...recorded, last],
       kept: { date, seconds: presentSeconds([record], zone) },
       sharesFor: (end) =>
         endPresenceAt(record, end, moment).map((part) => ({ date: part.date, seconds: presentSeconds([part], zone) })),

@@ -19,7 +19,7 @@ export const time: Translation<typeof english> = {
     notIn: 'Nicht eingestempelt',
     inSince: 'Anwesend seit {{time}}',
     outAt: 'Gegangen um {{time}}',
-    present: '{{duration}} Std.',
+    present: 'heute {{duration}} Std.',
     wentIn: 'Um {{time}} eingestempelt.',
     wentOut: 'Um {{time}} ausgestempelt.',
     nothingRecorded: 'Kommen und Gehen in derselben Minute wird nicht erfasst.',
@@ -140,9 +140,10 @@ export const time: Translation<typeof english> = {
     deleted: 'Arbeitszeit gelöscht.',
   },
   unbooked: {
-    short: '{{duration}} nicht gebucht',
+    short: 'Fehlende {{duration}} buchen',
     message: '{{duration}} Anwesenheit ist noch nicht gebucht.',
     book: '{{duration}} buchen',
+    bookOn: '{{duration}} auf {{work}} buchen',
   },
   forgot: {
     timer: {
@@ -168,6 +169,7 @@ export const time: Translation<typeof english> = {
       target: 'Beim Tagessoll',
       now: 'Gerade eben',
       stopped: 'Beim Stoppen',
+      recorded: 'Beim letzten Speichern',
       keep: 'So lassen',
     },
     splitOverDays: 'Verteilt auf {{days}} Tage',

@@ -137,9 +137,10 @@ export const time = {
     deleted: 'Working time deleted.',
   },
   unbooked: {
-    short: '{{duration}} not booked',
+    short: 'Book the missing {{duration}}',
     message: '{{duration}} present is not booked yet.',
     book: 'Book {{duration}}',
+    bookOn: 'Book {{duration}} on {{work}}',
   },
   forgot: {
     timer: {
@@ -165,6 +166,7 @@ export const time = {
       target: "At the day's target",
       now: 'Just now',
       stopped: 'When I stopped it',
+      recorded: 'When it was last saved',
       keep: 'As it stands',
     },
     splitOverDays: 'Split over {{days}} days',

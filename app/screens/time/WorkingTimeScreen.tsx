@@ -11,7 +11,7 @@ import {
   yearOf,
   type Presence,
 } from '../../../domain';
-import { Banner, Button, Card, EmptyState, Loading, Screen, Text } from '../../components';
+import { Button, Card, EmptyState, Loading, Screen, Text } from '../../components';
 import { askForEnd } from '../../context/endQuestion';
 import { useDayRecords } from '../../hooks/time/useDayRecords';
 import { useDay, useNow } from '../../hooks/useClock';
@@ -21,6 +21,7 @@ import type { ScreenProps } from '../../navigation/feature';
 import { DatePager } from './components/DatePager';
 import { PresenceSheet } from './components/PresenceSheet';
 import { ShiftCard } from './components/ShiftCard';
+import { UnbookedBanner } from './components/UnbookedBanner';
 
 function Figure({ label, seconds, testID }: { label: string; seconds: number; testID: string }): ReactElement {
   return (
@@ -35,7 +36,7 @@ function Figure({ label, seconds, testID }: { label: string; seconds: number; te
   );
 }
 
-export function WorkingTimeScreen({ route, navigation }: ScreenProps<'WorkingTime'>): ReactElement {
+export function WorkingTimeScreen({ route }: ScreenProps<'WorkingTime'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { today, zone } = useDay();
@@ -87,16 +88,7 @@ export function WorkingTimeScreen({ route, navigation }: ScreenProps<'WorkingTim
       ) : (
         <Loading />
       )}
-      {unbooked > 0 && (
-        <Banner icon="time-outline" message={t('time.unbooked.message', { duration: formatDuration(unbooked) })}>
-          <Button
-            compact
-            testID="book-unbooked"
-            label={t('time.unbooked.book', { duration: formatDuration(unbooked) })}
-            onPress={() => navigation.navigate('EntryEditor', { date, seconds: unbooked })}
-          />
-        </Banner>
-      )}
+      {unbooked > 0 && <UnbookedBanner date={date} seconds={unbooked} />}
       <View>
         {shifts.map((shift) => {
           const record = recordOf(shift.presence.id);

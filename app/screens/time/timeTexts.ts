@@ -7,7 +7,6 @@ import {
   type TimeEntry,
 } from '../../../domain';
 import type { DayShare } from '../../hooks/time/useEndReview';
-import type { Day } from '../../hooks/useClock';
 import { i18n } from '../../locales';
 import type { Format } from '../../locales/format';
 
@@ -17,10 +16,10 @@ export const clockRange = (format: Format, from: ClockTime, to: ClockTime | null
   `${format.clock(from)} – ${to === null ? i18n.t('time.working.now') : format.clock(to)}`;
 
 /** A time, with its day unless that is today. */
-export const clockOn = (format: Format, date: IsoDate, time: ClockTime, today: IsoDate): string =>
+export const clockOn = (format: Format, date: IsoDate, time: ClockTime, today: IsoDate | null): string =>
   date === today ? format.clock(time) : `${format.date(date, 'weekdayShort')}, ${format.clock(time)}`;
 
-export function momentOn(format: Format, ms: number, { today, zone }: Day): string {
+export function momentOn(format: Format, ms: number, { today, zone }: { today: IsoDate | null; zone: string }): string {
   const { date, time } = wallClockAt({ now: ms, zone });
   return clockOn(format, date, time, today);
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { wallClockAt, workOn } from '../../../domain';
 import { Button, Card, IconButton, Loading, Logo, Screen } from '../../components';
+import { singleTap } from '../../hooks/time/singleTap';
 import { useDayRecords } from '../../hooks/time/useDayRecords';
 import { useTimerControls } from '../../hooks/time/useRunControls';
 import { useOpenPresence, useRunningEntry } from '../../hooks/time/useRuns';
@@ -75,7 +76,7 @@ export function TodayScreen(): ReactElement {
               label={t('time.timer.stop')}
               testID="stop-timer"
               className="flex-1"
-              onPress={timer.stop}
+              onPress={singleTap(timer.stop)}
             />
           ) : (
             <Button
@@ -83,7 +84,7 @@ export function TodayScreen(): ReactElement {
               label={t('time.timer.start')}
               testID="start-timer"
               className="flex-1"
-              onPress={() => setIsChoosing(true)}
+              onPress={singleTap(() => setIsChoosing(true))}
             />
           )}
         </View>

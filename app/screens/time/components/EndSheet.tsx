@@ -1,8 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDuration, orFault, RuleError, sumSeconds, type Presence, type TimeEntry } from '../../../../domain';
+import {
+  dateAt,
+  formatDuration,
+  orFault,
+  RuleError,
+  sumSeconds,
+  type Presence,
+  type TimeEntry,
+} from '../../../../domain';
 import { Icon, IconCircle, Loading, Sheet, Text, Touchable } from '../../../components';
+import { singleTap } from '../../../hooks/time/singleTap';
 import { useEndReview, type EndOption, type EndReview } from '../../../hooks/time/useEndReview';
 import { useUndoToast } from '../../../hooks/time/useUndoToast';
 import { useWorkNames } from '../../../hooks/time/useWork';
@@ -19,6 +28,7 @@ const ICONS: Record<EndOption['reason'], IconName> = {
   target: 'flag-outline',
   now: 'time-outline',
   stopped: 'stop-circle-outline',
+  recorded: 'exit-outline',
   keep: 'checkmark',
 };
 
@@ -33,14 +43,18 @@ function Option({
 }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const day = { today: useDay().today, zone: review.zone };
+  const { zone, start } = review;
+  const { today } = useDay();
+  // Beside a start on an earlier day, a bare time would be read as a time of that day.
+  const spansDays = start !== null && dateAt({ now: start, zone }) !== today;
+  const day = { today: spansDays ? null : today, zone };
   const end = option.reason === 'keep' || option.at === null ? undefined : option.at;
   const shares = end === undefined ? [review.kept] : orFault(() => review.sharesFor(end));
   if (shares instanceof RuleError) return null;
   return (
     <Touchable
       testID={`end-${option.reason}`}
-      onPress={() => onPick(option.reason === 'now' ? Date.now() : end)}
+      onPress={singleTap(() => onPick(option.reason === 'now' ? Date.now() : end))}
       className="flex-row items-center gap-3 rounded-xl border border-border px-3 py-2.5"
     >
       <IconCircle icon={ICONS[option.reason]} tone="green" size={36} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDuration, isRunning, spanOf, type TimeEntry } from '../../../../domain';
 import { Card, IconButton, StatusChip, SyncBadge, Text, Touchable } from '../../../components';
+import { singleTap } from '../../../hooks/time/singleTap';
 import { useLiveSeconds } from '../../../hooks/time/useLiveSeconds';
 import { useWorkNames } from '../../../hooks/time/useWork';
 import { useDay } from '../../../hooks/useClock';
@@ -76,7 +77,7 @@ export const EntryCard = memo(function EntryCard({
           testID="continue-entry"
           className="mr-3"
           label={t('time.timer.continueWork', { ...names })}
-          onPress={() => isDragged || onContinue(entry)}
+          onPress={singleTap(() => isDragged || onContinue(entry))}
         />
       )}
       {onMenu && (

@@ -19,7 +19,7 @@ export function FieldButton({ label, value, placeholder, icon, ...button }: Fiel
       className="flex-1 flex-row items-center gap-2 px-3 py-3"
       {...button}
     >
-      <Text color={value ? 'text' : 'muted'} numberOfLines={2} className="flex-1">
+      <Text color={value ? 'text' : 'muted'} numberOfLines={2} className="min-w-0 flex-1">
         {value || placeholder}
       </Text>
       <Icon name={icon} size={18} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { findWork, indexWork, type WorkChoice } from '../../../../domain';
 import { EmptyState, Icon, IconCircle, Loading, Sheet, Text, Touchable } from '../../../components';
+import { singleTap } from '../../../hooks/time/singleTap';
 import { useWorkChoices } from '../../../hooks/time/useWork';
 import { joined } from '../timeTexts';
 import { SearchBox } from './SearchBox';
@@ -53,7 +54,7 @@ function WorkList({ selectedTaskId, onPick }: WorkListProps): ReactElement {
             )}
             <Touchable
               testID="work-choice"
-              onPress={() => onPick(item)}
+              onPress={singleTap(() => onPick(item))}
               className="flex-row items-center gap-3 px-4 py-2"
             >
               <IconCircle

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../../components';
+import { singleTap } from '../../../hooks/time/singleTap';
 import { useClockControl } from '../../../hooks/time/useRunControls';
 import { usePalette } from '../../../theme/usePalette';
 import { Pulse } from './Pulse';
@@ -18,7 +19,7 @@ export function ClockButton({ isIn }: { isIn: boolean }): ReactElement {
       {isIn && isOnShow && <Pulse color={accent} />}
       <Touchable
         testID="clock-button"
-        onPress={() => clock(isIn ? 'out' : 'in')}
+        onPress={singleTap(() => clock(isIn ? 'out' : 'in'))}
         className="h-[100px] w-[100px] items-center justify-center gap-0.5 rounded-full px-1.5"
         style={{ backgroundColor: solid, boxShadow: `0 4px 10px ${accent}4D` }}
       >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { workOn } from '../../../../domain';
 import { Card, IconCircle, Text } from '../../../components';
+import { singleTap } from '../../../hooks/time/singleTap';
 import { useTimerControls } from '../../../hooks/time/useRunControls';
 import { useWorkChoices } from '../../../hooks/time/useWork';
 import type { IconName } from '../../../theme/icons';
@@ -20,14 +21,15 @@ interface TileProps {
   onPress: () => void;
 }
 
-function Tile({ icon, tone, title, subtitle, label, ...card }: TileProps): ReactElement {
+function Tile({ icon, tone, title, subtitle, label, testID, onPress }: TileProps): ReactElement {
   return (
     <Card
       shape="tile"
       padded={false}
       aria-label={label}
       className="shrink grow basis-[40%] flex-row items-center gap-2 py-2 pl-2.5 pr-2"
-      {...card}
+      testID={testID}
+      onPress={singleTap(onPress)}
     >
       <IconCircle icon={icon} tone={tone} size={32} />
       <View className="flex-1">
