@@ -19,7 +19,7 @@ export const time: Translation<typeof english> = {
     notIn: 'Nicht eingestempelt',
     inSince: 'Anwesend seit {{time}}',
     outAt: 'Gegangen um {{time}}',
-    present: 'heute {{duration}} Std.',
+    present: '{{duration}} Std.',
     wentIn: 'Um {{time}} eingestempelt.',
     wentOut: 'Um {{time}} ausgestempelt.',
     nothingRecorded: 'Kommen und Gehen in derselben Minute wird nicht erfasst.',

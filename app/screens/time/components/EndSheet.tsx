@@ -54,7 +54,7 @@ function Option({
   return (
     <Touchable
       testID={`end-${option.reason}`}
-      onPress={singleTap(() => onPick(option.reason === 'now' ? Date.now() : end))}
+      onPress={(event) => singleTap(() => onPick(option.reason === 'now' ? Date.now() : end))(event)}
       className="flex-row items-center gap-3 rounded-xl border border-border px-3 py-2.5"
     >
       <IconCircle icon={ICONS[option.reason]} tone="green" size={36} />
