@@ -8,7 +8,7 @@ import type { Session } from '../services/session';
 import { useScanner, type PhotoSource } from './useScanner';
 import { useSession } from './useSession';
 
-export type { DeskState, PhotoDesk } from '../services/photoDesk';
+export type { PhotoDesk } from '../services/photoDesk';
 
 async function storedUri({ uploads: { unsent } }: Session, id: string): Promise<string> {
   const name = await unsent.newestOf(id);

@@ -7,6 +7,7 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { RuleError } from '../../domain';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -27,9 +28,16 @@ export async function cameraAccess(): Promise<CameraAccess> {
 
 export const askForCamera = async (): Promise<boolean> => (await requestCameraPermissionsAsync()).granted;
 
+/** A browser lets the user choose any file, such as a PDF, and the picker has no code for that. */
+function nameWrongFile(error: unknown): never {
+  throw String(error).includes('Unsupported file type') ? new RuleError('not_an_image') : error;
+}
+
 /** A temporary file, or null when the user backs out. In a browser both sources open the file chooser. */
 export const takePhoto = async (source: PhotoSource): Promise<string | null> =>
-  uriOf(await (source === 'camera' ? launchCameraAsync(OPTIONS) : launchImageLibraryAsync(OPTIONS)));
+  uriOf(
+    await (source === 'camera' ? launchCameraAsync(OPTIONS) : launchImageLibraryAsync(OPTIONS)).catch(nameWrongFile),
+  );
 
 /** The photo that was taken while Android had destroyed the app's activity. It is handed out once. */
 export async function photoLeftBehind(): Promise<string | null> {

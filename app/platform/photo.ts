@@ -34,6 +34,8 @@ export interface RecognizedText {
 export interface TextRecognizer {
   /** How many differing passes it can make over one photo. */
   passes: number;
+  /** Whether it reports a `printArea`, which the crop must hold before the rest of the photo is given up. */
+  checksCrop: boolean;
   /** Loads the engine while the user is still at the camera. */
   prepare(): void;
   /** `receipt` is where the receipt is thought to be. */

@@ -66,6 +66,7 @@ const isPrint = ({ text, confidence }: Word): boolean => confidence > 50 || /\d|
 
 export const textRecognizer: TextRecognizer = {
   passes: PASSES.length,
+  checksCrop: false,
   prepare: () => void engine().catch(() => undefined),
 
   recognize: (photo, receipt, pass, onProgress) =>

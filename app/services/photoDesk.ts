@@ -11,7 +11,8 @@ import {
 import type { ImageBytes } from '../platform/imageFolder';
 import type { Photo } from '../platform/photo';
 import { photoEditor } from '../platform/photoEditor';
-import { encodeForUpload, locateReceipt, openPhoto, readReceipt } from './scanning';
+import { textRecognizer } from '../platform/textRecognizer';
+import { encodeForUpload, locateReceipt, openPhoto, readReceipt, readsUpright } from './scanning';
 
 /** After this long, saving goes on without the suggestions. */
 const PATIENCE_MS = 20_000;
@@ -39,8 +40,11 @@ export class PhotoDesk {
     suggestion: null,
   }));
   private opening: Promise<unknown> = Promise.resolve();
+  private readings: Promise<unknown> = Promise.resolve();
   private stopReading = new AbortController();
   private isCropChosen = false;
+  /** The app may turn a new photo, until the user has. */
+  private mayTurn = false;
   private readonly copies: string[] = [];
 
   constructor(private readonly reader: Reader) {}
@@ -57,6 +61,7 @@ export class PhotoDesk {
       const photo = this.own(await openPhoto(await uri));
       const crop = await locateReceipt(photo);
       this.isCropChosen = false;
+      this.mayTurn = true;
       this.state.setState({ suggestion: null });
       this.change(photo, crop);
     });
@@ -66,6 +71,7 @@ export class PhotoDesk {
     this.whileOpening(async () => {
       const { photo } = this.state.getState();
       if (!photo) return;
+      this.mayTurn = false;
       const turned = this.own(await openPhoto(photo.uri, { turn: true }));
       this.change(turned, turnCrop(this.state.getState().crop));
     });
@@ -91,6 +97,7 @@ export class PhotoDesk {
   /** The image to keep and upload. */
   async encode(): Promise<ImageBytes> {
     await this.opening;
+    if (textRecognizer.checksCrop && !this.isCropChosen) await this.whenRead();
     const { photo, crop } = this.state.getState();
     if (!photo) throw new RuleError('not_an_image');
     return encodeForUpload(photo, crop);
@@ -100,6 +107,8 @@ export class PhotoDesk {
   async close(): Promise<void> {
     await this.opening;
     this.stopReading.abort();
+    // On iOS, a file that goes just as ML Kit opens it is a crash.
+    await this.readings;
     this.copies.splice(0).forEach(photoEditor.discard);
   }
 
@@ -123,7 +132,8 @@ export class PhotoDesk {
     const { signal } = this.stopReading;
     const show = (state: Partial<DeskState>): void => void (signal.aborted || this.state.setState(state));
     show({ photo, crop, isChanged: true, reading: 'running', progress: 0 });
-    this.read(photo, crop, signal, (progress) => show({ progress })).then(show, () => show({ reading: 'failed' }));
+    const reading = this.read(photo, crop, signal, (progress) => show({ progress }));
+    this.readings = Promise.all([this.readings, reading.then(show, () => show({ reading: 'failed' }))]);
   }
 
   private async read(
@@ -139,6 +149,19 @@ export class PhotoDesk {
       return { reading: 'done', suggestion: (await readReceipt(part, WHOLE_PHOTO, options)).suggestion };
     }
     const { suggestion, printArea = crop } = await readReceipt(photo, crop, options);
-    return { reading: 'done', suggestion, crop: enclose(crop, printArea) };
+    const safeCrop = enclose(crop, printArea);
+    if (!suggestion.amount && !suggestion.date) await this.turnUpright(photo, safeCrop, signal);
+    return { reading: 'done', suggestion, crop: safeCrop };
+  }
+
+  /** A phone held flat over a table cannot tell which way is up. Where a turn helps, a new reading replaces this one. */
+  private async turnUpright(photo: Photo, crop: Crop, signal: AbortSignal): Promise<void> {
+    const isWanted = (): boolean => this.mayTurn && !signal.aborted;
+    for (let turns = 1; turns < 4 && isWanted(); turns++) {
+      [photo, crop] = [this.own(await openPhoto(photo.uri, { turn: true })), turnCrop(crop)];
+      if (!(await readsUpright(photo, crop, this.reader)) || !isWanted()) continue;
+      this.mayTurn = false;
+      this.change(photo, crop);
+    }
   }
 }

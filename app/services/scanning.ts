@@ -50,6 +50,13 @@ export async function encodeForUpload(photo: Photo, crop: Crop): Promise<ImageBy
   return bytes;
 }
 
+/** One pass. Print that lies on its side can pass for an amount or a date, but hardly for both. */
+export async function readsUpright(photo: Photo, crop: Crop, reader: Reader): Promise<boolean> {
+  const { lines } = await textRecognizer.recognize(photo, crop, 0, () => undefined);
+  const { amount, date } = suggestReceiptFields(lines, reader);
+  return amount !== null && date !== null;
+}
+
 interface ReadingOptions extends Reader {
   onProgress: (share: number) => void;
   signal: AbortSignal;

@@ -15,6 +15,9 @@ test.each([
   ['4,3', 'de-DE', '2027-03-04'],
   ['28.12.', 'de-DE', '2026-12-28'],
   ['4 Mar 2027', 'en-GB', '2027-03-04'],
+  ['4 March', 'en-GB', '2027-03-04'],
+  ['Mar 4th', 'en-US', '2027-03-04'],
+  ['28. Dez.', 'de-DE', '2026-12-28'],
   ['4. März 2027', 'de-DE', '2027-03-04'],
 ])('the date "%s" in %s is %s', (date, locale, expected) => expect(read({ date }, locale).fields.date).toBe(expected));
 
@@ -24,6 +27,7 @@ test.each([
   ['2027-3', 'date_unreadable'],
   ['202711', 'date_unreadable'],
   ['4.13.2026', 'date_unreadable'],
+  ['30 Feb', 'date_unreadable'],
   ['soon', 'date_unreadable'],
   ['4.3.2072', 'date_too_far'],
 ])('the date "%s" is refused', (date, code) => expect(read({ date }).refusals.date?.code).toBe(code));

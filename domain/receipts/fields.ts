@@ -22,12 +22,19 @@ const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH'];
 const toDate = (year: number, month: string, day: string): IsoDate | undefined =>
   dateSchema.safeParse(`${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`).data;
 
+/** Read as on paper, where a date always has its year. */
+function readWithMonthName(typed: string, reader: Reader): IsoDate | null | undefined {
+  const asPrinted = (text: string): IsoDate | null => suggestReceiptFields([{ text }], reader).date;
+  if (!/^\D*\d\d?\D*$/.test(typed)) return asPrinted(typed);
+  const inYears = [0, 1].map((back) => asPrinted(`${typed} ${yearOf(reader.today) - back}`));
+  return inYears.find((date) => date && date <= reader.today);
+}
+
 function readDate(typed: string, { locale, today }: Reader): IsoDate | null | undefined {
   const [, isoYear, , isoMonth = '', isoDay = ''] = YEAR_FIRST.exec(typed) ?? [];
   if (isoYear) return toDate(Number(isoYear), isoMonth, isoDay);
   const [, first, separator, second = '', year] = YEAR_LAST.exec(typed) ?? [];
-  // Month names are read as on paper.
-  if (!first) return /[a-z]/i.test(typed) ? suggestReceiptFields([{ text: typed }], { locale, today }).date : null;
+  if (!first) return /[a-z]/i.test(typed) ? readWithMonthName(typed, { locale, today }) : null;
 
   const isMonthFirst = separator !== '.' && MONTH_FIRST_REGIONS.includes(regionOf(locale) ?? '');
   const [month, day] = isMonthFirst ? [first, second] : [second, first];

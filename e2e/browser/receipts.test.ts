@@ -144,9 +144,14 @@ test('an upload that gets 413 is flagged and kept, and a tighter crop sends it a
 
 test('a file that is no image is named as such, and a retake and a turn put it right', async () => {
   const app = await openReceipts();
+  await app.choose('receipt-import', Buffer.from('%PDF-1.7'), 'application/pdf');
+  await app.byText('This file is not an image that can be read.').waitFor();
   await app.scan(Buffer.from('not a photo'));
   await app.page.getByText(/cannot be opened as a photo/).waitFor();
-  await app.choose('receipt-retake', await sharp(taxi.bytes).rotate(270).toBuffer());
+  expect(await app.byId('receipt-save').isDisabled()).toBe(true);
+  // Without a date, the app does not turn it by itself.
+  const undated = await photograph({ rows: TAXI_ROWS.filter(([label]) => label !== 'Date') });
+  await app.choose('receipt-retake', await sharp(undated.bytes).rotate(270).toBuffer());
   await app.byId('receipt-photo').waitFor();
   await app.byId('receipt-rotate').click();
   await expect.poll(() => app.valueOf('amount'), { timeout: 90_000 }).toBe('23.40');
@@ -154,6 +159,13 @@ test('a file that is no image is named as such, and a retake and a turn put it r
   await app.uploaded();
   await app.byText('to complete on web').waitFor();
   expect(await app.byId('receipts-unsaved').count()).toBe(0);
+});
+
+test('a photo that lies on its side is turned upright and read', async () => {
+  const app = await openReceipts();
+  await app.scan(await sharp(taxi.bytes).rotate(90).toBuffer());
+  await app.whenRead();
+  expect([await app.valueOf('amount'), await app.valueOf('date')]).toEqual(['23.40', '2027-03-04']);
 });
 
 test('EXIF orientations 1 to 8 with GPS tags give the same upright JPEG without location', async () => {

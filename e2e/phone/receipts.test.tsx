@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 import sharp from 'sharp';
@@ -47,17 +47,32 @@ async function openReceipts({ photo = taxi, granted = true } = {}) {
   const person = await company.hire();
   const phone = await openPhone(company, { as: person, locale: 'en-US' });
   await phone.press('tab-receipts');
+  async function uploaded(count = 1) {
+    await waitFor(() => expect(screen.getAllByText('to complete on web')).toHaveLength(count));
+    const receipt = (await person.list('receipts')).at(-1);
+    return { receipt, image: (await person.api.download(`/receipts/${receipt.id}/image`)).body };
+  }
   return {
     ...phone,
     person,
+    uploaded,
     async save(count = 1) {
       await screen.findByTestId('receipt-read');
       await phone.press('receipt-save');
-      await waitFor(() => expect(screen.getAllByText('to complete on web')).toHaveLength(count));
-      const receipt = (await person.list('receipts')).at(-1);
-      return { receipt, image: (await person.api.download(`/receipts/${receipt.id}/image`)).body };
+      return uploaded(count);
     },
   };
+}
+
+const filesLeftBehind = () => [...disk.files.keys()].filter((uri) => !uri.includes('/cache/receipts/'));
+
+/** Keeps ML Kit's answer back until the returned function is called. */
+function holdReading() {
+  const { recognize } = camera;
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  camera.recognize = (size) => released.then(() => recognize(size));
+  return release;
 }
 
 test('acceptance 8: a scanned "TOTAL 23.40" is suggested, uploaded and then read-only', async () => {
@@ -74,7 +89,7 @@ test('acceptance 8: a scanned "TOTAL 23.40" is suggested, uploaded and then read
   expect(width).toBeGreaterThan(taxi.paper.width);
   expect(width).toBeLessThan(taxi.paper.width * 1.2);
   // Neither the camera's file nor a working copy is left behind.
-  await waitFor(() => expect([...disk.files.keys()].filter((uri) => !uri.includes('/cache/receipts/'))).toEqual([]));
+  await waitFor(() => expect(filesLeftBehind()).toEqual([]));
 
   await phone.press('receipt-tile');
   await screen.findByText('Finish and submit on the web.');
@@ -122,11 +137,64 @@ test('a HEIF photo, and a turned one with GPS tags, become upright JPEGs without
   }
 });
 
-test('text that ML Kit finds outside the crop widens it', async () => {
+test('text that ML Kit finds outside the crop widens it, also when Save comes first', async () => {
   const faint = { text: 'Paid by card', frame: { left: 1_300, top: 1_500, width: 190, height: 40 } };
   const phone = await openReceipts({ photo: { ...taxi, words: [...taxi.words, faint] } });
+  const release = holdReading();
   await phone.press('receipt-scan');
-  expect((await sharp((await phone.save()).image).metadata()).width).toBeGreaterThan(1_200);
+  await screen.findByTestId('receipt-photo');
+  await phone.type('receipt-amount', '9.90');
+  await phone.type('receipt-date', '4.3.27');
+  await phone.press('receipt-save');
+  setTimeout(release, 500);
+  expect((await sharp((await phone.uploaded()).image).metadata()).width).toBeGreaterThan(1_200);
+});
+
+test('a sideways photo is turned upright, though ML Kit reads its lines as they lie', async () => {
+  const phone = await openReceipts();
+  camera.photo = { bytes: await sharp(taxi.bytes).rotate(270).toBuffer() };
+  const sideways = taxi.words.map(({ text, frame: { left, top, width, height } }) => ({
+    text,
+    frame: { left: top, top: taxi.width - left - width, width: height, height: width },
+  }));
+  camera.recognize = async ({ width, height }) => recognition(width > height ? sideways : taxi.words);
+  await phone.press('receipt-scan');
+  const { receipt, image } = await phone.save();
+  expect(receipt.amount).toBe('23.40');
+  const { width, height } = await sharp(image).metadata();
+  expect(height).toBeGreaterThan(width);
+});
+
+test('a suggestion waits while the cursor is in its field, and is saved all the same', async () => {
+  const phone = await openReceipts();
+  const release = holdReading();
+  await phone.press('receipt-scan');
+  fireEvent(await screen.findByTestId('receipt-date'), 'focus');
+  release();
+  await screen.findByTestId('receipt-read');
+  expect(screen.getByTestId('receipt-date')).toHaveDisplayValue('');
+  expect((await phone.save()).receipt.date).toBe('2027-03-04');
+});
+
+test('Save while a retaken photo is still opening leaves no second scan behind', async () => {
+  const phone = await openReceipts();
+  await phone.press('receipt-scan');
+  await screen.findByTestId('receipt-read');
+  let release;
+  camera.decoding = new Promise((resolve) => (release = resolve));
+  await phone.press('receipt-retake');
+  await waitFor(() => expect(screen.getByTestId('receipt-retake')).toBeDisabled());
+  await phone.press('receipt-save');
+  release();
+  await phone.uploaded();
+  await waitFor(() => expect(filesLeftBehind()).toEqual([]));
+});
+
+test('the enlarged photo is decoded at its full size', async () => {
+  const phone = await openReceipts();
+  await phone.press('receipt-scan');
+  await phone.press('receipt-photo');
+  expect((await screen.findByTestId('receipt-zoom')).findAllByProps({ resizeMethod: 'none' })).not.toHaveLength(0);
 });
 
 test('a photo survives the end of the app, at the camera on Android and in the form anywhere', async () => {

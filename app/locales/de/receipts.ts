@@ -11,6 +11,7 @@ export const receipts: Translation<typeof english> = {
   saved: 'Beleg gespeichert',
   empty: 'Keine Belege – tippen Sie auf Scannen.',
   gone: 'Diesen Beleg gibt es nicht mehr.',
+  goneWhy: 'Er wurde gelöscht oder im Web verworfen.',
   finishOnWeb: 'Im Web ergänzen und einreichen.',
   openOnWeb: 'Im Web öffnen',
   noAmount: 'Kein Betrag',

@@ -8,6 +8,7 @@ export const receipts = {
   saved: 'Receipt saved',
   empty: 'No receipts — tap Scan.',
   gone: 'This receipt is no longer here.',
+  goneWhy: 'It was deleted, or discarded on the web.',
   finishOnWeb: 'Finish and submit on the web.',
   openOnWeb: 'Open on the web',
   noAmount: 'No amount',

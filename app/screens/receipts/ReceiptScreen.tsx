@@ -23,7 +23,11 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactElement {
   }
   return (
     <Screen title={t('receipts.one')}>
-      {receipt === undefined ? <Loading /> : <EmptyState icon="receipt-outline" title={t('receipts.gone')} />}
+      {receipt === undefined ? (
+        <Loading />
+      ) : (
+        <EmptyState icon="receipt-outline" title={t('receipts.gone')} hint={t('receipts.goneWhy')} />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
 import { readReceiptForm, type Reader, type Receipt, type ReceiptFields, type TypedReceipt } from '../../../domain';
-import type { DeskState, PhotoDesk } from '../../hooks/usePhotoDesk';
+import type { PhotoDesk } from '../../hooks/usePhotoDesk';
 import { useUsualCurrency } from '../../hooks/useReceiptLists';
 import { faultText } from '../../locales';
 
@@ -11,7 +11,7 @@ export const FIELD_NAMES: readonly FieldName[] = ['amount', 'currency', 'date', 
 export interface ReceiptFormState extends UseFormReturn<TypedReceipt, unknown, ReceiptFields> {
   /** The fields that hold the user's own word, which no suggestion replaces. */
   claim: (name: FieldName) => void;
-  /** A suggestion that arrived under the cursor would be typed into. */
+  /** A suggestion that arrived under the cursor would be typed into, so it waits until the cursor has left. */
   setFocused: (name: FieldName | null) => void;
 }
 
@@ -37,22 +37,28 @@ export function useReceiptForm(desk: PhotoDesk, draft: Receipt | undefined, read
   const claimed = useRef(new Set(FIELD_NAMES.filter((name) => draft?.[name])));
   const focused = useRef<FieldName | null>(null);
 
+  const fill = useCallback(
+    (name: FieldName): void => {
+      if (claimed.current.has(name) || focused.current === name) return;
+      // Also where nothing was found: what an earlier photo said does not belong to this one.
+      setValue(name, desk.state.getState().suggestion?.[name] ?? (name === 'currency' ? usualCurrency : ''));
+      clearErrors(name);
+    },
+    [desk, usualCurrency, setValue, clearErrors],
+  );
+
   useEffect(() => {
-    function fill({ suggestion }: DeskState): void {
-      for (const name of FIELD_NAMES) {
-        if (claimed.current.has(name) || focused.current === name) continue;
-        // Also where nothing was found: what an earlier photo said does not belong to this one.
-        setValue(name, suggestion?.[name] ?? (name === 'currency' ? usualCurrency : ''));
-        clearErrors(name);
-      }
-    }
-    fill(desk.state.getState());
-    return desk.state.subscribe((now, before) => now.suggestion !== before.suggestion && fill(now));
-  }, [desk, usualCurrency, setValue, clearErrors]);
+    FIELD_NAMES.forEach(fill);
+    return desk.state.subscribe((now, before) => now.suggestion !== before.suggestion && FIELD_NAMES.forEach(fill));
+  }, [desk, fill]);
 
   return {
     ...form,
     claim: (name) => void claimed.current.add(name),
-    setFocused: (name) => void (focused.current = name),
+    setFocused(name) {
+      const left = focused.current;
+      focused.current = name;
+      if (left) fill(left);
+    },
   };
 }

@@ -6,9 +6,9 @@ export async function openReceiptsTab(company, photo, options = {}) {
   const person = options.as ?? (await company.hire());
   const device = await openDevice(company, { ...options, as: person });
   await device.byId('tab-receipts').click();
-  const choose = async (button, buffer) => {
+  const choose = async (button, buffer, mimeType = 'image/jpeg') => {
     const [chooser] = await Promise.all([device.page.waitForEvent('filechooser'), device.byId(button).click()]);
-    await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+    await chooser.setFiles({ name: 'photo.jpg', mimeType, buffer });
   };
   const uploaded = async (count = 1) => {
     const waiting = async () => (await person.list('receipts')).filter(({ state }) => state === 'pending_web');

@@ -10,6 +10,8 @@ const unasked = () => ({
   /** Android destroys the activity while the camera is open. */
   destroysActivity: false,
   pendingResult: null,
+  /** A promise that the image tools wait for before they open a file. */
+  decoding: null,
   /** ML Kit, given the pixel size of the file that it is asked to read. */
   recognize: async (_size) => ({ text: '', blocks: [] }),
 });
@@ -59,7 +61,7 @@ export const imageManipulator = {
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
     manipulate(uri) {
-      let bitmap = Promise.resolve().then(() => pixelsOf(sharp(disk.files.get(uri)).rotate()));
+      let bitmap = Promise.resolve(camera.decoding).then(() => pixelsOf(sharp(disk.files.get(uri)).rotate()));
       const step = (change) => void (bitmap = bitmap.then((pixels) => pixelsOf(change(reopen(pixels)))));
       return {
         crop: ({ originX, originY, ...size }) =>

@@ -15,14 +15,23 @@ export function fitInto(room: Size, photo: Size, crop: Crop): Size {
   return { width: width * scale, height: height * scale };
 }
 
+interface CroppedPhotoProps {
+  photo: Photo;
+  crop: Crop;
+  size: Size;
+  /** Android otherwise decodes a file only as finely as `size` needs, and small print stays blurred when enlarged. */
+  isZoomable?: boolean;
+}
+
 /** Crops by layout alone, so that a new crop shows at once. */
-export function CroppedPhoto({ photo, crop, size }: { photo: Photo; crop: Crop; size: Size }): ReactElement {
+export function CroppedPhoto({ photo, crop, size, isZoomable }: CroppedPhotoProps): ReactElement {
   const [width, height] = [size.width / crop.width, size.height / crop.height];
   return (
     <View aria-hidden className="pointer-events-none overflow-hidden rounded" style={size}>
       <Image
         source={{ uri: photo.uri }}
         resizeMode="stretch"
+        resizeMethod={isZoomable ? 'none' : 'auto'}
         fadeDuration={0}
         style={{ position: 'absolute', width, height, left: -crop.left * width, top: -crop.top * height }}
       />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View, type TextInputProps } from 'react-native';
 import { readReceiptForm, type Reader, type TypedReceipt } from '../../../../domain';
@@ -55,6 +55,8 @@ export function FieldsCard({ id, form, desk, reader, onTyped }: FieldsCardProps)
   const isReading = useDesk(desk, ({ reading }) => reading === 'running');
   const { fields } = readReceiptForm(useWatch({ control: form.control }) as TypedReceipt, reader);
   const duplicate = useLikelyDuplicate(id, fields);
+  // Its message would stand one word to a line in the narrow column.
+  const isCurrencyWide = Boolean(useFormState({ control: form.control }).errors.currency);
 
   const claim = (name: FieldName): void => (form.claim(name), onTyped());
   function take(name: FieldName, value: string): void {
@@ -83,7 +85,12 @@ export function FieldsCard({ id, form, desk, reader, onTyped }: FieldsCardProps)
       <View className="gap-1">
         <View className="flex-row gap-3">
           <FormTextField {...bind('amount')} keyboardType={NUMBER_KEYS} className="flex-[2]" />
-          <FormTextField {...bind('currency')} autoCapitalize="characters" selectTextOnFocus className="flex-1" />
+          <FormTextField
+            {...bind('currency')}
+            autoCapitalize="characters"
+            selectTextOnFocus
+            className={isCurrencyWide ? 'flex-[3]' : 'flex-1'}
+          />
         </View>
         <Offers
           label={t('receipts.form.otherAmounts')}

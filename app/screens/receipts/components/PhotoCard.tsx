@@ -104,6 +104,7 @@ export function PhotoCard({ desk, isNew, isSaving, lack, onRetake }: PhotoCardPr
       <Sheet visible={isCropping} title={t('receipts.photo.crop')} scroll={false} onClose={() => setIsCropping(false)}>
         {photo && (
           <CropEditor
+            key={photo.uri}
             photo={photo}
             crop={crop}
             onDone={(chosen) => {

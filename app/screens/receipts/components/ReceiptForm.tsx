@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import type { Receipt, ReceiptFields } from '../../../../domain';
@@ -39,7 +39,7 @@ export function ReceiptForm({ id, draft }: ReceiptFormProps): ReactElement {
   const form = useReceiptForm(desk, original, reader);
   const [hasTyped, setHasTyped] = useState(false);
   /** A retaken photo is an unsaved scan of its own until this form is saved, so that neither photo can be lost. */
-  const [retakeId, setRetakeId] = useState<string | null>(null);
+  const retakeId = useRef<string | null>(null);
   const [saving, setSaving] = useState<'close' | 'next' | 'done' | null>(null);
   const isPhotoChanged = useDesk(desk, ({ isChanged }) => isChanged);
   // An untouched scan needs no question: it waits on the Receipts tab.
@@ -47,13 +47,13 @@ export function ReceiptForm({ id, draft }: ReceiptFormProps): ReactElement {
   const leave = useLeaveGuard(isDirty);
   useUploadHold(id, isDirty && saving !== 'done');
 
-  const dropRetake = (): void => void (retakeId && actions.discardScan(retakeId).catch(toastError));
+  const dropRetake = (): void => void (retakeId.current && actions.discardScan(retakeId.current).catch(toastError));
 
   async function replacePhoto(source: PhotoSource): Promise<void> {
     const scanId = await retake(source);
     if (!scanId) return;
     dropRetake();
-    setRetakeId(scanId);
+    retakeId.current = scanId;
   }
 
   /** Once uploaded, a receipt is locked, so it never goes with a gap that the user has not seen. */
@@ -110,7 +110,7 @@ export function ReceiptForm({ id, draft }: ReceiptFormProps): ReactElement {
 
   const saveButton = (then: 'close' | 'next'): { busy: boolean; disabled: boolean; onPress: () => void } => ({
     busy: saving === then,
-    disabled: saving !== null && saving !== then,
+    disabled: (saving !== null && saving !== then) || (isNew && lack !== null),
     onPress: () => void save(then),
   });
 

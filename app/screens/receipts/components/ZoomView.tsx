@@ -63,7 +63,7 @@ export function ZoomView({ photo, crop }: { photo: Photo; crop: Crop }): ReactEl
         onResponderMove={follow}
       >
         <View style={{ transform: [{ translateX: view.x }, { translateY: view.y }, { scale: view.zoom }] }}>
-          <CroppedPhoto photo={photo} crop={crop} size={size} />
+          <CroppedPhoto photo={photo} crop={crop} size={size} isZoomable />
         </View>
       </Stage>
       <View className="flex-row justify-center gap-4 p-3">
