@@ -84,12 +84,12 @@ export function FieldsCard({ id, form, desk, reader, onTyped }: FieldsCardProps)
     <Card shape="tile" className="gap-4">
       <View className="gap-1">
         <View className="flex-row gap-3">
-          <FormTextField {...bind('amount')} keyboardType={NUMBER_KEYS} className="flex-[2]" />
+          <FormTextField {...bind('amount')} keyboardType={NUMBER_KEYS} className="flex-[3]" />
           <FormTextField
             {...bind('currency')}
             autoCapitalize="characters"
             selectTextOnFocus
-            className={isCurrencyWide ? 'flex-[3]' : 'flex-1'}
+            className={isCurrencyWide ? 'flex-[5]' : 'flex-[2]'}
           />
         </View>
         <Offers

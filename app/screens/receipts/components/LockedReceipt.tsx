@@ -75,8 +75,8 @@ export function LockedReceipt({ receipt }: { receipt: Receipt }): ReactElement {
       </Card>
       <Card shape="tile" className="gap-4">
         <View className="flex-row gap-3">
-          <TextField {...field('amount', amount)} className="flex-[2]" />
-          <TextField {...field('currency', currency)} className="flex-1" />
+          <TextField {...field('amount', amount)} className="flex-[3]" />
+          <TextField {...field('currency', currency)} className="flex-[2]" />
         </View>
         <TextField {...field('date', date)} hint={date ? format.date(date, 'weekdayMedium') : undefined} />
         <TextField {...field('title', title)} />

@@ -108,10 +108,9 @@ export function ReceiptForm({ id, draft }: ReceiptFormProps): ReactElement {
     await (isNew ? actions.discardScan(id) : actions.remove(id)).then(() => (dropRetake(), leave()), toastError);
   }
 
-  const saveButton = (then: 'close' | 'next'): { busy: boolean; disabled: boolean; onPress: () => void } => ({
+  const saveButton = (then: 'close' | 'next'): { busy: boolean; disabled: boolean } => ({
     busy: saving === then,
     disabled: (saving !== null && saving !== then) || (isNew && lack !== null),
-    onPress: () => void save(then),
   });
 
   return (
@@ -136,9 +135,16 @@ export function ReceiptForm({ id, draft }: ReceiptFormProps): ReactElement {
               label={t('receipts.saveAndScan')}
               className="max-w-full grow"
               {...saveButton('next')}
+              onPress={() => save('next')}
             />
           )}
-          <Button testID="receipt-save" label={t('common.save')} className="grow-[3]" {...saveButton('close')} />
+          <Button
+            testID="receipt-save"
+            label={t('common.save')}
+            className="grow-[3]"
+            {...saveButton('close')}
+            onPress={() => save('close')}
+          />
         </View>
       }
     >

@@ -30,11 +30,11 @@ export function SummaryCard(): ReactElement {
   return (
     <Card padded={false}>
       <View className="flex-row py-3">
-        <View accessible className="flex-1 items-center px-2">
+        <View accessible className="min-w-[50%] max-w-[72%] items-center px-2">
           <Text variant="caption" className="text-center">
             {t('receipts.summary.month')}
           </Text>
-          <Text variant="title" tabular testID="receipts-sum" className="text-center">
+          <Text variant="title" tabular testID="receipts-sum" className="max-w-full text-center">
             {sum}
           </Text>
           {otherSums.map((other) => (
