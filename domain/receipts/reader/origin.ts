@@ -48,7 +48,7 @@ const LANGUAGES: [countries: string, words: string][] = [
     ruckgeld gegeben vielen danke uhr steuer beleg kundenbeleg einkauf ihren fur`,
   ],
   ['FR BE CH LU CA MA TN', 'tva ttc merci montant especes rendu payer caisse votre bancaire rue dont'],
-  ['ES MX AR CL CO PE UY', 'gracias factura importe efectivo tarjeta fecha incluido imponible pagar su'],
+  ['ES MX AR CL CO PE UY', 'gracias factura importe efectivo tarjeta fecha incluido imponible pagar'],
   ['IT CH', 'totale grazie scontrino importo contante contanti pagamento commerciale arrivederci ricevuta'],
   ['NL BE', 'totaal btw bedankt betalen betaald bedrag contant wisselgeld pinnen ziens kassabon'],
   ['PT BR', 'obrigado fatura troco contribuinte multibanco'],
@@ -65,7 +65,7 @@ function findLanguage(text: string): { countries: string[]; hits: number } {
   for (const word of new Set(
     withoutAccents(text)
       .toLowerCase()
-      .match(/[a-z]{2,}/g),
+      .match(/[a-z]{3,}/g),
   )) {
     const countries = COUNTRIES_BY_WORD.get(word);
     if (countries) hits.set(countries, (hits.get(countries) ?? 0) + 1);

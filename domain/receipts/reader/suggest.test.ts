@@ -59,6 +59,7 @@ describe('currency', () => {
     ['crowns by their language', 'Kvitto|Att betala 45,00 kr', 'en-US', 'SEK'],
     ['a foreign dish', 'Springfield, IL 62701|Gracias Burrito 9.00', 'en-US', 'USD'],
     ['a word that ends like a code', 'LIQUEUR 8.00', 'en-US', null],
+    ['a scrap of two letters', 'SU BTOTAL 4.00|TOTAL 4.00', 'en-US', null],
     ['nothing', 'TOTAL 4.00', 'en-US', null],
     ['words that are codes', 'CUP 2.00|TOP 9.00|TOTAL ALL 11.00', 'en-US', null],
   ])('from %s', (_, text, locale, currency) => expect(read(text, locale).currency).toBe(currency));
