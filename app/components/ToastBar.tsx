@@ -41,7 +41,7 @@ export function ToastBar(): ReactElement | null {
           style={{ backgroundColor: tones[tone].solid, boxShadow: SHADOWS.raised }}
         >
           <Icon name={TONE_ICONS[tone]} color="onSolid" />
-          <Text variant="label" color="onSolid" role="alert" className="flex-1 py-2 pl-3">
+          <Text variant="label" color="onSolid" role="alert" className="min-w-0 flex-1 py-2 pl-3">
             {message}
           </Text>
           {action && (
