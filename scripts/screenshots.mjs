@@ -10,6 +10,7 @@ import { ensureChromium } from './chromium.mjs';
 
 const PHONE = { width: 390, height: 844 };
 const GAP = 16;
+const TIMER_MS = 42 * 60_000;
 const SCREENS = [
   ['today', 'running-timer'],
   ['week', 'entry'],
@@ -30,7 +31,7 @@ async function signInAndStartWork(page) {
   await page.getByTestId('entry-save').click();
   await page.getByTestId('quick-start').nth(1).click();
   await page.getByTestId('running-timer').waitFor();
-  await page.clock.fastForward('42:00');
+  await page.clock.fastForward(TIMER_MS);
 }
 
 async function photograph(page, colorScheme) {
@@ -58,7 +59,8 @@ const server = spawn(process.execPath, ['dist/tth.mjs', 'serve', '--demo', '--po
 try {
   const [baseURL] = /http\S+/.exec(await once(server.stdout, 'data'));
   const page = await browser.newPage({ baseURL, viewport: PHONE, locale: 'en-GB' });
-  await page.clock.install();
+  // The clock starts in the past, so that it agrees with the server's once the timer has run.
+  await page.clock.install({ time: Date.now() - TIMER_MS });
   await signInAndStartWork(page);
   mkdirSync('docs/images', { recursive: true });
   for (const colorScheme of ['light', 'dark']) await photograph(page, colorScheme);

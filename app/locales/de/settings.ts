@@ -30,7 +30,7 @@ export const settings: Translation<typeof english> = {
     title: 'Nachrichten und Erinnerungen',
     on: 'Bei geschlossener App können sich Nachrichten verspäten.',
     off: 'Mitteilungen aus',
-    allow: 'Mitteilungen erlauben',
+    allow: 'Erlauben',
     allowInSystem: 'In den Systemeinstellungen erlauben',
     allowInBrowser: 'In den Website-Einstellungen des Browsers erlauben',
     test: 'Testmitteilung senden',
