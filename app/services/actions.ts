@@ -15,6 +15,7 @@ import {
 } from '../../domain';
 import type { Change } from '../store/outbox';
 import type { ResourceView, Shelves } from '../store/resourceView';
+import { Refusal } from './http';
 import type { Session } from './session';
 
 /** The state that an action starts from. No other action or sync changes it meanwhile. */
@@ -81,6 +82,8 @@ export async function perform(session: Session, action: Action): Promise<Perform
       await store.load(resource, [shelfOf(resource, record)]);
       const earlier = changes.filter((change) => change.resource === resource && change.record.id === record.id).pop();
       const current = earlier?.record ?? store.view(resource).find(record.id);
+      const lock = current && store.outbox.lockOn(current);
+      if (lock) throw new Refusal(409, lock);
       changes.push(toChange(write, current, context));
       restored.unshift({ resource, record: withoutStamps(current ?? { ...record, deleted: true }) } as Write);
       touch(resource);

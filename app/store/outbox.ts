@@ -1,4 +1,4 @@
-import type { Fault, Records, ResourceName } from '../../domain';
+import { isLockedOut, type Fault, type Records, type ResourceName, type SyncedRecord } from '../../domain';
 import type { JsonStorage } from './jsonStorage';
 
 /** One record waiting for the server. Its `version` is the `changeId` it is sent with. */
@@ -74,6 +74,12 @@ export class Outbox {
   baseVersionOf(change: Change): string | null {
     const refusedBase = this.changes.find(({ record, refusal }) => refusal && record.version === change.baseVersion);
     return refusedBase ? this.baseVersionOf(refusedBase) : change.baseVersion;
+  }
+
+  /** The server's word that this version can no longer be changed, which may arrive before its successor does. */
+  lockOn({ id, version }: SyncedRecord): Fault | undefined {
+    const edits = this.changes.filter((change) => change.record.id === id && change.baseVersion === version);
+    return edits.flatMap(({ refusal }) => refusal ?? []).find(isLockedOut);
   }
 
   async refuse(change: Change, refusal: Fault): Promise<void> {

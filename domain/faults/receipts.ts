@@ -1,5 +1,6 @@
 export const receiptFaults = {
   receipt_locked: [409, 'This receipt is already uploaded. Change it on the web.'],
+  receipt_deletion_locked: [409, 'This receipt has been deleted, and its photo with it.'],
   receipt_web_submits: [409, 'A receipt is submitted on the web, after its image is uploaded.'],
   receipt_uploading: [409, 'This receipt is being uploaded, and cannot be changed now.'],
   date_unreadable: [422, 'This is not a date. Write it like {{example}}.'],

@@ -38,10 +38,18 @@ function restartsEndedRun({ sent, stored, verdict }: EntryWrite): boolean {
   return !knowsThatStop && (sent.startedAt < stored.lastRun.to || sent.startedAt === stored.lastRun.from);
 }
 
+/** False where the duration was typed, though the entry still carries an old run. */
+function holdsCountedTime({ seconds, lastRun, needsReview }: EntryDraft): boolean {
+  if (!lastRun || needsReview) return needsReview;
+  const counted = lastRun.secondsBefore + Math.max(0, Date.parse(lastRun.to) - Date.parse(lastRun.from)) / 1000;
+  return Math.abs(seconds - counted) <= 1;
+}
+
 function isStop(write: EntryWrite): boolean {
   const { sent, stored } = write;
   if (sent.startedAt !== null || sent.deleted) return false;
-  return reportsNewRun(write) || (!!stored && (isRunning(stored) || stored.reviewReason === 'second_run'));
+  if (stored && (isRunning(stored) || stored.reviewReason === 'second_run')) return true;
+  return reportsNewRun(write) && holdsCountedTime(sent);
 }
 
 /** The run that no user has ended yet: it is still going, or its end is only the server's guess. */

@@ -12,5 +12,9 @@ export interface ReceiptWrite {
 export function admitReceipt({ sent, stored, verdict }: ReceiptWrite): Admission<Draft<Receipt>> | null {
   if (stored && stored.state !== 'draft') throw new RuleError('receipt_locked', 'state');
   if (sent.state !== 'draft') throw new RuleError('receipt_web_submits', 'state');
+  // Phones drop a deleted draft's image, so only a new image can bring the draft back.
+  if (stored?.deleted && !sent.deleted && sent.imageUri === stored.imageUri && verdict.wins) {
+    throw new RuleError('receipt_deletion_locked', 'deleted');
+  }
   return verdict.wins ? { record: sent, adjusted: false, alsoChanged: [] } : null;
 }

@@ -4,10 +4,12 @@ import { Outbox } from '../../app/store/outbox';
 import { simulate } from './simulate';
 
 const SEEDS = Array.from({ length: 30 }, (_, index) => index + 1);
+/** Each of these once found a rare fault. */
+const HARD_SEEDS = [2461, 2815, 2887];
 
 afterEach(() => vi.restoreAllMocks());
 
-it.each(SEEDS)('loses nothing with seed %i', async (seed) => {
+it.each([...SEEDS, ...HARD_SEEDS])('loses nothing with seed %i', async (seed) => {
   expect((await simulate(seed)).failure).toBeUndefined();
 });
 

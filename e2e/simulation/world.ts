@@ -1,5 +1,6 @@
 import { setImmediate as drainPromises } from 'node:timers/promises';
 import { perform, type Action } from '../../app/services/actions';
+import { Refusal } from '../../app/services/http';
 import { TestPhone } from '../../app/services/testing/testPhone';
 import { startTestServer, type TestServer, type TestUser, type TestWorkspace } from '../../backend/testing/testServer';
 import { RuleError } from '../../domain';
@@ -91,7 +92,7 @@ export class World {
       }
     };
     await deed().catch((error) => {
-      if (phone.isOn && !phone.diskFull && !(error instanceof RuleError)) throw error;
+      if (phone.isOn && !phone.diskFull && !(error instanceof RuleError || error instanceof Refusal)) throw error;
     });
   }
 
