@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { parseOrRefuse, RuleError, signInSchema, type Credentials, type SignInReply } from '../../domain';
-import { JsonStorage, STORAGE_ROOT } from '../store/jsonStorage';
+import { JsonStorage, skipGarbled, STORAGE_ROOT } from '../store/jsonStorage';
 import { clearTokens, SESSION_KEY, TokenVault, type SavedSession } from '../store/savedSession';
 import { tokensShape } from './apiClient';
 import type { Device } from './device';
 import { createSend, readReply } from './http';
 import { Session } from './session';
+import { waitAtMost } from './waitAtMost';
 
 const LAST_SYNC_WAIT_MS = 8_000;
 
@@ -63,10 +64,7 @@ export class SessionManager {
   prepareSignOut = async (): Promise<number> => {
     const { session } = this;
     if (!session || session.unsyncedCount() === 0) return 0;
-    await new Promise<void>((resolve) => {
-      const cancel = this.device.later(resolve, LAST_SYNC_WAIT_MS);
-      void session.flush().then(cancel).then(resolve);
-    });
+    await waitAtMost(this.device, LAST_SYNC_WAIT_MS, session.flush());
     return session.unsyncedCount();
   };
 
@@ -88,10 +86,7 @@ export class SessionManager {
   };
 
   private async restore(): Promise<void> {
-    const saved = await this.storage.read<SavedSession>(SESSION_KEY).catch((error: unknown) => {
-      if (error instanceof SyntaxError) return undefined;
-      throw error;
-    });
+    const saved = await this.storage.read<SavedSession>(SESSION_KEY).catch(skipGarbled);
     if (saved && !saved.expired) return this.open(saved);
     // iOS keeps the keychain across a reinstall.
     await clearTokens(this.device.secrets).catch(() => undefined);

@@ -2,6 +2,7 @@ import { isRepeatOf, RuleError, shortcutPath, type Shortcut, type ShortcutRun } 
 import { perform, type Action, type Performed } from './actions';
 import type { Session } from './session';
 import { clockInFrom, clockOutNow, startProject, stopWork, toggleClock } from './timeActions';
+import { waitAtMost } from './waitAtMost';
 
 const LAST_RUN = 'shortcuts/lastRun';
 const FRESH_FOR_MS = 5_000;
@@ -28,10 +29,7 @@ export async function catchUp({ store, sync, device }: Session): Promise<void> {
   const hasRecords = (): boolean => store.state.getState().firstPull === 1;
   const { lastSyncedAt } = sync.state.getState();
   if (lastSyncedAt !== null && Math.abs(device.moment().now - lastSyncedAt) < FRESH_FOR_MS) return;
-  await new Promise<void>((resolve) => {
-    const cancel = device.later(resolve, hasRecords() ? SYNC_WAIT_MS : FIRST_PULL_WAIT_MS);
-    void sync.run().then(cancel).then(resolve);
-  });
+  await waitAtMost(device, hasRecords() ? SYNC_WAIT_MS : FIRST_PULL_WAIT_MS, sync.run());
   // Running it whenever the pull ends would record a time at which the user did nothing.
   if (!hasRecords()) throw new RuleError('shortcut_too_early');
 }

@@ -39,9 +39,6 @@ export class JsonStorage {
 
   /** Every value in key order. A value that is no longer JSON is left out; a failed read rejects. */
   async readAll<T>(): Promise<Map<string, T>> {
-    const skipGarbled = (error: unknown): undefined => {
-      if (!(error instanceof SyntaxError)) throw error;
-    };
     const keys = await this.keys();
     const values = await Promise.all(keys.map((key) => this.read<T>(key).catch(skipGarbled)));
     return new Map(keys.flatMap((key, index) => (values[index] ? [[key, values[index]] as const] : [])));
@@ -50,6 +47,11 @@ export class JsonStorage {
   async clear(): Promise<void> {
     await Promise.all((await this.keys()).map((key) => this.remove(key)));
   }
+}
+
+/** For a read's `catch`: a value that is no longer JSON counts as absent, while a failed read still rejects. */
+export function skipGarbled(error: unknown): undefined {
+  if (!(error instanceof SyntaxError)) throw error;
 }
 
 export function reportFailure(cause: unknown): never {
